@@ -1,0 +1,4 @@
+/** Keeps the screen on. */
+export interface KeepAwake {
+  setEnabled: (isEnabled: boolean) => Promise<void>;
+}

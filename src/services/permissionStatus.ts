@@ -1,0 +1,2 @@
+/** `undetermined` until the user has answered the system prompt. */
+export type PermissionStatus = "granted" | "denied" | "undetermined";
