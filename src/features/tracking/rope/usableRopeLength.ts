@@ -1,0 +1,16 @@
+import type { RouteSetup, RouteType } from "../types";
+
+/** False where the climber is lowered from the top, so that a stop is a hang and never a belay. */
+export function isMultiPitchRoute(routeType: RouteType): boolean {
+  return routeType === "multi" || routeType === "alpine";
+}
+
+/** Returns the longest pitch or rappel that the rope allows. */
+export function getUsableRopeLength(
+  kind: "pitch" | "rappel",
+  setup: Pick<RouteSetup, "routeType" | "ropeLengthM" | "rappelRigging">,
+): number {
+  const usesFullLength =
+    kind === "pitch" ? isMultiPitchRoute(setup.routeType) : setup.rappelRigging === "fullLength";
+  return usesFullLength ? setup.ropeLengthM : setup.ropeLengthM / 2;
+}
