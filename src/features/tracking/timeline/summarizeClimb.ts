@@ -1,0 +1,61 @@
+import { extent, max } from "d3-array";
+
+import { calculateCumulativeFigures, type CumulativeFigures } from "../figures/climbFigures";
+import { getEntryKind, type LogEntryKind } from "../figures/logEntries";
+import type { ClimbRecord, ProfilePoint } from "../types";
+import { createClimbTimeline, type ClimbTimeline } from "./climbTimeline";
+import { createHeightProfile } from "./heightProfile";
+
+/** The figures of a whole climb. Stored as JSON in the climb's row. */
+export interface ClimbSummary extends CumulativeFigures {
+  /** The highest point of a pitch or rappel, or the lowest (negative) if that is further from 0. */
+  heightM: number;
+  /** Excludes gaps. */
+  durationMs: number;
+  /** Route distances. Null without a pitch, or without a rappel. */
+  longestPitchM: number | null;
+  longestRappelM: number | null;
+  hasTrack: boolean;
+}
+
+export function summarizeClimb(record: ClimbRecord): {
+  summary: ClimbSummary;
+  profile: ProfilePoint[];
+} {
+  const timeline = createClimbTimeline(record);
+  return {
+    summary: { ...summarizeSegments(timeline), hasTrack: hasPositionFix(timeline) },
+    profile: createHeightProfile(timeline),
+  };
+}
+
+/** Returns the part of the summary that needs no pass over the samples. */
+export function summarizeSegments(timeline: ClimbTimeline): Omit<ClimbSummary, "hasTrack"> {
+  const totals = timeline.getTotalsAt(timeline.endT);
+  return {
+    ...calculateCumulativeFigures(totals, timeline.climb.bodyKg),
+    heightM: findExtremeHeight(timeline),
+    durationMs: totals.elapsedMs,
+    longestPitchM: findLongestDistance(timeline, "pitch"),
+    longestRappelM: findLongestDistance(timeline, "rappel"),
+  };
+}
+
+function findExtremeHeight({ segments }: ClimbTimeline): number {
+  const [lowestM = 0, highestM = 0] = extent(
+    segments.filter((segment) => getEntryKind(segment) !== "rest"),
+    (segment) => segment.endHeightM,
+  );
+  return -lowestM > highestM ? lowestM : highestM;
+}
+
+function findLongestDistance({ logEntries }: ClimbTimeline, kind: LogEntryKind): number | null {
+  return max(logEntries, (entry) => (entry.kind === kind ? entry.distanceM : null)) ?? null;
+}
+
+function hasPositionFix({ sampleCount, getSample }: ClimbTimeline): boolean {
+  for (let index = 0; index < sampleCount; index++) {
+    if (getSample(index).lat !== null) return true;
+  }
+  return false;
+}
