@@ -16,10 +16,11 @@ export function estimateTimeToFinish(
   { toTop, toBase }: RemainingEstimates,
 ): number | null {
   const ascentMs = isDescending(context) ? 0 : estimateAscentTime(context, toTop.count);
-  // On a day of single pitches, each pitch's cycle includes its lower-off.
+  // On a day of single pitches, each pitch's cycle already includes its lower-off.
+  const lowerOffMs = isDescending(context) && toBase.count !== 0 ? toBase.timeMs : 0;
   const descentMs = isMultiPitchRoute(context.setup.routeType)
     ? estimateDescentTime(context, toBase.count)
-    : toBase.count && toBase.timeMs;
+    : lowerOffMs;
   return ascentMs === null || descentMs === null ? null : Math.round(ascentMs + descentMs);
 }
 

@@ -1,0 +1,62 @@
+import { createLiveFiguresCalculator } from "@/features/tracking/figures/liveFigures";
+import { createReferencePlan } from "@/features/tracking/figures/referencePlan";
+import { createClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
+
+import { buildSegmentedRecord, TWO_PITCH_DAY } from "../buildSegmentedRecord";
+
+const record = buildSegmentedRecord(TWO_PITCH_DAY, { plannedPitches: 2 });
+const options = { setup: record.climb, isIdle: false, referencePlan: null };
+
+function createState(settledCount: number, segmentCount: number, ropeKind: string | null = null) {
+  return {
+    heightM: record.segments[segmentCount - 1].endHeightM,
+    settledSegments: record.segments.slice(0, settledCount),
+    openSegments: record.segments.slice(settledCount, segmentCount),
+    rope: { kind: ropeKind },
+  };
+}
+
+test("successive calls end with the figures of the stored climb", () => {
+  const calculate = createLiveFiguresCalculator();
+  calculate(createState(0, 3), options);
+  calculate(createState(4, 6), options);
+  const figures = calculate(createState(10, 11), options);
+  expect(createClimbTimeline(record).getFiguresAt(2_200_000)).toMatchObject(figures);
+});
+
+test("a slope change applies to the settled segments", () => {
+  const calculate = createLiveFiguresCalculator();
+  calculate(createState(4, 5), options);
+  const setup = { ...record.climb, slopeDeg: 30 };
+  expect(calculate(createState(4, 5), { ...options, setup }).ascentDistanceM).toBe(60);
+});
+
+test("segments that reopen are counted once", () => {
+  const calculate = createLiveFiguresCalculator();
+  calculate(createState(4, 5), options);
+  expect(calculate(createState(0, 5), options).ascentDistanceM).toBe(30);
+});
+
+test("a stop stays inside the pitch while the rope gauge runs", () => {
+  const figures = createLiveFiguresCalculator()(createState(0, 5, "pitch"), options);
+  expect(figures).toMatchObject({
+    state: "rest",
+    pitchNo: 1,
+    currentAscentDistanceM: 30,
+    restCount: 1,
+  });
+});
+
+test("a pause is idle", () => {
+  const figures = createLiveFiguresCalculator()(createState(0, 2), { ...options, isIdle: true });
+  expect(figures).toMatchObject({ state: "idle", stateDurationMs: 0 });
+});
+
+test("a reference plan is ignored when another pitch count is planned", () => {
+  const figures = createLiveFiguresCalculator()(createState(0, 2), {
+    ...options,
+    setup: { ...record.climb, plannedPitches: 5 },
+    referencePlan: createReferencePlan(createClimbTimeline(record)),
+  });
+  expect(figures).toMatchObject({ referencePitchDistanceM: null, toTop: { count: 4 } });
+});
