@@ -1,7 +1,7 @@
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import { roundToCentimetres } from "@/features/tracking/rounding";
 import { createSampleView, getRecordedEndTime } from "@/features/tracking/timeline/sampleView";
-import type { Climb, ClimbRecord } from "@/features/tracking/types";
+import type { Climb, ClimbRecord, Segment } from "@/features/tracking/types";
 
 /** The shortest trimmed climb, and the shortest segment that the editor creates. */
 export const MIN_SPAN_MS = 1000;
