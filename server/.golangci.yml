@@ -34,7 +34,7 @@ linters:
     presets:
       - std-error-handling
     rules:
-      - path: _test\.go|internal/testsupport/
+      - path: _test\.go|packagetest/
         linters: [gosec]
 
 formatters:

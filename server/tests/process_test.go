@@ -1,0 +1,77 @@
+package tests
+
+import (
+	"io"
+	"net"
+	"net/http"
+	"os"
+	"strings"
+	"syscall"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+const (
+	pollTimeout  = 30 * time.Second
+	pollInterval = 5 * time.Millisecond
+)
+
+func TestInvalidConfigurationStopsStartAndNamesVariable(t *testing.T) {
+	store := newStorage(t)
+
+	for name, variable := range map[string]string{
+		"missing DSN":           "MYSQL_DSN=",
+		"unreachable database":  "MYSQL_DSN=user@unix(" + store.directory + "/absent.sock)/halfrope",
+		"missing directory":     "PACKAGE_DIRECTORY=",
+		"file as directory":     "PACKAGE_DIRECTORY=main_test.go",
+		"address without colon": "LISTEN_ADDRESS=8080",
+		"host name as proxy":    "TRUSTED_PROXIES=proxy.example",
+		"origin without scheme": "CORS_ALLOWED_ORIGINS=preview.example",
+		"non-numeric limit":     "MAX_CLIMBS_PER_ACCOUNT=many",
+	} {
+		t.Run(name, func(t *testing.T) {
+			variableName, _, _ := strings.Cut(variable, "=")
+
+			output, err := newServerCommand(t, store.newEnvironment(variable)).CombinedOutput()
+
+			require.EqualError(t, err, "exit status 1")
+			assert.Contains(t, string(output), variableName)
+		})
+	}
+}
+
+func TestSIGTERMLetsUploadInProgressFinish(t *testing.T) {
+	store := newStorage(t)
+	server := startProcess(t, store)
+	owner := server.registerClient()
+	bodyReader, bodyWriter := io.Pipe()
+	uploadResult := make(chan response, 1)
+	go func() { uploadResult <- owner.send(owner.newClimbRequest(http.MethodPut, climbID, bodyReader, noETag)) }()
+	require.Eventually(t, func() bool { return hasFiles(store.directory) }, pollTimeout, pollInterval)
+
+	require.NoError(t, server.process.Signal(syscall.SIGTERM))
+	require.Eventually(t, func() bool { return !isListening(t, server.address) }, pollTimeout, pollInterval)
+	_, err := bodyWriter.Write(newPackage(climbID, 1))
+	require.NoError(t, err)
+	require.NoError(t, bodyWriter.Close())
+
+	assert.Equal(t, 200, (<-uploadResult).status)
+	assert.NoError(t, server.wait())
+}
+
+func hasFiles(directory string) bool {
+	entries, _ := os.ReadDir(directory)
+	return len(entries) > 0
+}
+
+func isListening(t *testing.T, address string) bool {
+	connection, err := new(net.Dialer).DialContext(t.Context(), "tcp", address)
+	if err != nil {
+		return false
+	}
+	defer connection.Close()
+	return true
+}
