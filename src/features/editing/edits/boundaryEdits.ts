@@ -9,7 +9,7 @@ import { getRecordedHeight, replaceGroups } from "./regroup";
  * Moves the segment boundary at `boundaryT` to `targetT`, both in recorded time. The segment that
  * grows replaces whatever it passes. Returns `record` if the boundary would enter or cross a gap.
  */
-export function moveBoundary(record: ClimbRecord, boundaryT: number, targetT: number): ClimbRecord {
+function moveBoundary(record: ClimbRecord, boundaryT: number, targetT: number): ClimbRecord {
   const span = { startT: Math.min(boundaryT, targetT), endT: Math.max(boundaryT, targetT) };
   const isForward = targetT > boundaryT;
   const growing = record.segments.find(
