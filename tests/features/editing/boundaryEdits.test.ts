@@ -1,7 +1,7 @@
 import { moveBoundaries } from "@/features/editing/edits/boundaryEdits";
 
-import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 import { describeLog } from "./describeLog";
+import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 
 const record = buildSegmentedRecord(TWO_PITCH_DAY.slice(0, 7));
 const BELAY = { startT: 460_000, endT: 1_060_000 };

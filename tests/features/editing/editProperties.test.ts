@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { applyEdit, undoEdit, type EditHistory } from "@/features/editing/editHistory";
 import { moveOrphanedAnnotationsToNote } from "@/features/editing/edits/annotationEdits";

@@ -1,7 +1,7 @@
 import { mergeEntries, retypeEntry, splitEntry } from "@/features/editing/edits/entryEdits";
 
-import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 import { describeLog } from "./describeLog";
+import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 
 const record = buildSegmentedRecord(TWO_PITCH_DAY.slice(0, 7));
 

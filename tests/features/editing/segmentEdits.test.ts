@@ -1,7 +1,7 @@
 import { mergeSegments, retypeSegment, splitSegment } from "@/features/editing/edits/segmentEdits";
 
-import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 import { describeLog } from "./describeLog";
+import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 
 const record = buildSegmentedRecord(TWO_PITCH_DAY.slice(0, 5));
 

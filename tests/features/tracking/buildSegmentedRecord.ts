@@ -1,9 +1,9 @@
-import { buildHeights, buildScenario } from "@dev/scenarios/buildTrace";
-import { createClimbRecord } from "@dev/scenarios/createClimbRecord";
 
 import { calculatePressure, roundPressure } from "@/features/tracking/pressure";
 import { roundToCentimetres } from "@/features/tracking/rounding";
 import type { Climb, ClimbRecord, Segment } from "@/features/tracking/types";
+import { buildHeights, buildScenario } from "@dev/scenarios/buildTrace";
+import { createClimbRecord } from "@dev/scenarios/createClimbRecord";
 
 /** `P1` climbs pitch 1 and `R1` descends rappel 1. `P1 stop` and `R1 stop` rest inside them. */
 type StepLabel = `${"P" | "R"}${number}${"" | " stop"}` | "rest" | "gap";

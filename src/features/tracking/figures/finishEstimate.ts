@@ -1,8 +1,8 @@
-import { isMultiPitchRoute } from "../rope/usableRopeLength";
 import { getReferenceRappels, isDescending, type RemainingEstimates } from "./estimates";
 import type { FiguresContext } from "./figuresContext";
 import { sumReferenceField, type ReferenceEntry } from "./referencePlan";
 import { isEntryOpen, type DirectionTotals, type Totals } from "./totals";
+import { isMultiPitchRoute } from "../rope/usableRopeLength";
 
 /** Rigging, two climbers' descents and pulling the rope, until a cycle has been measured. */
 const DEFAULT_RAPPEL_CYCLE_MS = 10 * 60_000;

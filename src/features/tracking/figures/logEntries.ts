@@ -1,5 +1,5 @@
-import { calculateRouteDistance } from "../routeDistance";
 import { roundToCentimetres } from "../rounding";
+import { calculateRouteDistance } from "../routeDistance";
 import type { RunKind } from "../trackerTypes";
 import type { Segment } from "../types";
 
