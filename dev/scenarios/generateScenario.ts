@@ -39,6 +39,7 @@ const BASE_OPTIONS = {
   noiseM: 0.12,
   windM: 0.08,
   driftMPerHour: 0.5,
+  spikesPerHour: 0,
   origin: { lat: 46.5107, lon: 11.7712 },
 } as const;
 

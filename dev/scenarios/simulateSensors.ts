@@ -9,6 +9,8 @@ export interface SensorOptions {
   /** RMS of the correlated noise that wind causes. */
   windM: number;
   driftMPerHour: number;
+  /** Rate of pressure spikes, such as from a squeezed pocket. */
+  spikesPerHour: number;
   /** Position of the start. Null gives readings without positions. */
   origin: Pick<Position, "lat" | "lon"> | null;
 }
@@ -27,10 +29,14 @@ export function simulateSensors(
   options: SensorOptions,
 ): Reading[] {
   const getWindM = createCorrelatedNoise(random, options.windM, WIND_CORRELATION_S);
+  const getSpikeM = createSpikeNoise(random, options.spikesPerHour);
   const getPosition = options.origin && createGpsModel(random, options.origin, slopeDeg);
   return heightsM.map((heightM, second) => {
     const errorM =
-      random.getNormal(options.noiseM) + getWindM() + (options.driftMPerHour * second) / 3600;
+      random.getNormal(options.noiseM) +
+      getWindM() +
+      getSpikeM() +
+      (options.driftMPerHour * second) / 3600;
     return {
       t: second * 1000,
       pressureHpa: calculatePressure(heightM + errorM, START_PRESSURE_HPA),
@@ -46,6 +52,19 @@ function createCorrelatedNoise(random: Random, rms: number, correlationS: number
   return () => {
     value = value * retention + random.getNormal(rms * Math.sqrt(1 - retention ** 2));
     return value;
+  };
+}
+
+/** Spikes of 2 to 8 m that last 1 to 4 s, advanced by one second per call. */
+function createSpikeNoise(random: Random, spikesPerHour: number): () => number {
+  let remainingS = 0;
+  let spikeM = 0;
+  return () => {
+    if (spikesPerHour > 0 && random.getBoolean(spikesPerHour / 3600)) {
+      remainingS = Math.ceil(random.getUniform(0, 4));
+      spikeM = random.getUniform(2, 8) * (random.getBoolean(0.5) ? 1 : -1);
+    }
+    return remainingS-- > 0 ? spikeM : 0;
   };
 }
 

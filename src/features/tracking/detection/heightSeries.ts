@@ -1,0 +1,49 @@
+import { range } from "d3-array";
+
+import { MEDIAN_SAMPLE_COUNT } from "../sampler";
+
+/** The sampler's median delays each height by this time. */
+export const MEDIAN_DELAY_S = (MEDIAN_SAMPLE_COUNT - 1) / 2;
+
+/** The heights between two gaps, one for each second. Index ranges are inclusive. */
+export interface HeightSeries {
+  /** Interpolates the seconds that have no sample. */
+  append: (t: number, heightM: number) => void;
+  getLastIndex: () => number;
+  /** Takes constant time. Clamps both indexes to zero. */
+  getMean: (startIndex: number, endIndex: number) => number;
+  getHeights: (startIndex: number, endIndex: number) => number[];
+  /** Returns when the climber was at the height with this index. */
+  getTime: (index: number) => number;
+}
+
+export function createHeightSeries(startT: number): HeightSeries {
+  const prefixSumsM = [0];
+  let sumM = 0;
+  let lastHeightM = 0;
+  let lastIndex = -1;
+
+  function append(t: number, heightM: number): void {
+    const index = Math.floor(t / 1000) - Math.floor(startT / 1000);
+    for (; lastIndex < index; lastIndex++) {
+      lastHeightM += (heightM - lastHeightM) / (index - lastIndex);
+      sumM += lastHeightM;
+      prefixSumsM.push(sumM);
+    }
+  }
+
+  function getMean(startIndex: number, endIndex: number): number {
+    const start = Math.max(0, startIndex);
+    const end = Math.max(0, endIndex) + 1;
+    return ((prefixSumsM[end] ?? 0) - (prefixSumsM[start] ?? 0)) / (end - start);
+  }
+
+  return {
+    append,
+    getMean,
+    getLastIndex: () => lastIndex,
+    getHeights: (startIndex, endIndex) =>
+      range(startIndex, endIndex + 1).map((index) => getMean(index, index)),
+    getTime: (index) => startT + Math.max(0, index - MEDIAN_DELAY_S) * 1000,
+  };
+}

@@ -1,0 +1,43 @@
+import { bisectLeft } from "d3-array";
+
+/** Measures sensor noise within seconds of Start. */
+const SHORT_LAG_SAMPLES = 1;
+/** Also measures wind gusts, which last for several samples. */
+const LONG_LAG_SAMPLES = 8;
+const WINDOW_SAMPLES = 300;
+/** Median absolute second difference of Gaussian noise with an RMS of 1. */
+const UNIT_NOISE_MEDIAN = 0.6745 * Math.sqrt(6);
+
+/** Takes each unsmoothed height and returns the RMS noise in metres. */
+type NoiseEstimator = (rawHeightM: number) => number;
+
+/**
+ * Uses the median of second differences. A second difference is zero at any constant speed, and the
+ * median ignores spikes, falls and changes of speed.
+ */
+export function createNoiseEstimator(): NoiseEstimator {
+  const estimateShortLagNoise = createLagEstimator(SHORT_LAG_SAMPLES);
+  const estimateLongLagNoise = createLagEstimator(LONG_LAG_SAMPLES);
+  return (rawHeightM) =>
+    Math.max(estimateShortLagNoise(rawHeightM), estimateLongLagNoise(rawHeightM));
+}
+
+function createLagEstimator(lagSamples: number): NoiseEstimator {
+  const heightsM: number[] = [];
+  // One change of speed affects 2 × lagSamples differences, so as many zeros outweigh the first one.
+  const differencesM = new Array<number>(2 * lagSamples).fill(0);
+  const sortedDifferencesM = [...differencesM];
+
+  return (rawHeightM) => {
+    if (heightsM.push(rawHeightM) > 2 * lagSamples) {
+      const middleM = heightsM[lagSamples] ?? 0;
+      const differenceM = Math.abs(rawHeightM - 2 * middleM + (heightsM.shift() ?? 0));
+      differencesM.push(differenceM);
+      sortedDifferencesM.splice(bisectLeft(sortedDifferencesM, differenceM), 0, differenceM);
+    }
+    if (differencesM.length > WINDOW_SAMPLES) {
+      sortedDifferencesM.splice(bisectLeft(sortedDifferencesM, differencesM.shift() ?? 0), 1);
+    }
+    return (sortedDifferencesM[Math.floor(differencesM.length / 2)] ?? 0) / UNIT_NOISE_MEDIAN;
+  };
+}

@@ -1,0 +1,121 @@
+import { roundToCentimetres } from "../rounding";
+import type { DetectionSettings, Segment } from "../types";
+import { getNetHeight, type Point } from "./movement";
+import type { Run } from "./run";
+
+/** Recorded time between two gaps. */
+export interface Span {
+  start: Point;
+  end: Point;
+}
+
+/** The end of the segments that are already built. */
+export interface SegmentCursor {
+  point: Point;
+  spanIndex: number;
+  segmentCount: number;
+  pitchCount: number;
+  rappelCount: number;
+}
+
+export const INITIAL_CURSOR: SegmentCursor = {
+  point: { t: -Infinity, heightM: 0 },
+  spanIndex: 0,
+  segmentCount: 0,
+  pitchCount: 0,
+  rappelCount: 0,
+};
+
+type SegmentLabel = Pick<Segment, "type" | "pitchNo" | "rappelNo">;
+
+const REST_LABEL: SegmentLabel = { type: "rest", pitchNo: null, rappelNo: null };
+
+interface SegmentBuilder {
+  segments: Segment[];
+  /** Appends the rest before `run`, then the run. */
+  appendRun: (run: Run) => void;
+  appendRest: (end: Point) => void;
+  getCursor: () => SegmentCursor;
+}
+
+/** Builds consecutive segments from `cursor`. They cover `spans` only. */
+export function createSegmentBuilder(
+  cursor: SegmentCursor,
+  spans: readonly Span[],
+  settings: DetectionSettings,
+): SegmentBuilder {
+  const segments: Segment[] = [];
+  let { point, spanIndex, segmentCount, pitchCount, rappelCount } = cursor;
+
+  function appendSegment(
+    start: Point,
+    end: Point,
+    { type, pitchNo, rappelNo }: SegmentLabel,
+  ): void {
+    if (end.t <= start.t) return;
+    const endHeightM = roundToCentimetres(end.heightM);
+    const last = segments.at(-1);
+    if (
+      last?.endT === start.t &&
+      last.type === type &&
+      last.pitchNo === pitchNo &&
+      last.rappelNo === rappelNo
+    ) {
+      last.endT = end.t;
+      last.endHeightM = endHeightM;
+      return;
+    }
+    segments.push({
+      id: ++segmentCount,
+      type,
+      startT: start.t,
+      endT: end.t,
+      startHeightM: roundToCentimetres(start.heightM),
+      endHeightM,
+      slopeDeg: null,
+      pitchNo,
+      rappelNo,
+      manual: false,
+    });
+  }
+
+  function extendTo(end: Point, label: SegmentLabel): void {
+    if (end.t <= point.t) return;
+    for (let span = spans[spanIndex]; span; span = spans[++spanIndex]) {
+      appendSegment(
+        span.start.t > point.t ? span.start : point,
+        span.end.t < end.t ? span.end : end,
+        label,
+      );
+      if (span.end.t >= end.t || span === spans.at(-1)) break;
+    }
+    point = end;
+  }
+
+  function getLabel({ direction }: Run, isMoving: boolean): SegmentLabel {
+    return direction === 1
+      ? { type: isMoving ? "climb" : "rest", pitchNo: pitchCount, rappelNo: null }
+      : { type: isMoving ? "rappel" : "rest", pitchNo: null, rappelNo: rappelCount };
+  }
+
+  function appendRun(run: Run): void {
+    extendTo(run.start, REST_LABEL);
+    if (run.direction === 1) pitchCount++;
+    else rappelCount++;
+
+    for (const movement of run.movements) {
+      const followsRest = movement.start.t > point.t;
+      extendTo(movement.start, getLabel(run, false));
+      if (followsRest && run.direction === 1 && settings.countPitchAfterEveryRest) pitchCount++;
+      extendTo(movement.end, getLabel(run, getNetHeight(movement) > 0));
+    }
+    extendTo(run.end, getLabel(run, false));
+  }
+
+  return {
+    segments,
+    appendRun,
+    appendRest: (end) => extendTo(end, REST_LABEL),
+    getCursor: () => ({ point, spanIndex, segmentCount, pitchCount, rappelCount }),
+  };
+}

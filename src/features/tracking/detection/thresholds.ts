@@ -1,0 +1,41 @@
+import type { DetectionSettings } from "../types";
+
+const SMOOTHING_S_PER_NOISE_M = 16;
+const MAX_SMOOTHING_S = 60;
+const TREND_S_PER_NOISE_M = 5;
+const MAX_TREND_S = 15;
+const TOLERANCE_PER_NOISE = 4.5;
+/** Smoothing grows with the noise, so the tolerance for a noisy sensor grows only slowly. */
+const NOISY_TOLERANCE_M = 1.6;
+const NOISY_TOLERANCE_PER_NOISE = 0.25;
+const MIN_JUMP_M = 1.5;
+const JUMP_PER_NOISE = 2;
+
+export interface Thresholds {
+  /** Number of seconds averaged into one smoothed height. */
+  smoothingS: number;
+  /** Length of each of the two windows that give the speed. */
+  trendS: number;
+  /** Smallest change of the smoothed height that is a movement. */
+  toleranceM: number;
+  /** Window of the rate test: the time that `toleranceM` takes at `climbRateMinMps`. */
+  rateWindowS: number;
+  /** A larger change within one sample may be a spike. */
+  jumpM: number;
+}
+
+/** With a `noiseM` of zero there is no further smoothing, and the window is `restWindowS`. */
+export function getThresholds(noiseM: number, settings: DetectionSettings): Thresholds {
+  const noiseToleranceM = Math.min(
+    TOLERANCE_PER_NOISE * noiseM,
+    NOISY_TOLERANCE_M + NOISY_TOLERANCE_PER_NOISE * noiseM,
+  );
+  const toleranceM = Math.max(settings.climbRateMinMps * settings.restWindowS, noiseToleranceM);
+  return {
+    smoothingS: Math.min(MAX_SMOOTHING_S, 1 + Math.floor(SMOOTHING_S_PER_NOISE_M * noiseM)),
+    trendS: Math.min(MAX_TREND_S, 1 + Math.round(TREND_S_PER_NOISE_M * noiseM)),
+    toleranceM,
+    rateWindowS: Math.round(toleranceM / settings.climbRateMinMps),
+    jumpM: MIN_JUMP_M + JUMP_PER_NOISE * noiseM,
+  };
+}
