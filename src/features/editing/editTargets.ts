@@ -35,13 +35,11 @@ export function listEditTargets(timeline: ClimbTimeline, level: EditLevel): Edit
     startT: timeline.toRecordedTime((segment ?? entry).startT),
     endT: timeline.toRecordedTime((segment ?? entry).endT),
   });
-  return timeline.logEntries
-    .flatMap((entry) =>
-      level === "entry"
-        ? createTarget(entry)
-        : entry.segments.map((segment) => createTarget(entry, segment)),
-    )
-    .filter(({ startT, endT }) => endT > startT);
+  return timeline.logEntries.flatMap((entry) =>
+    level === "entry"
+      ? createTarget(entry)
+      : entry.segments.map((segment) => createTarget(entry, segment)),
+  );
 }
 
 /** Selects the last target that starts at or before `recordedT`, or else the first one. */

@@ -1,4 +1,5 @@
 import { containsTime } from "@/features/tracking/figures/annotations";
+import { groupSegments, type SegmentGroup } from "@/features/tracking/figures/logEntries";
 import { MAX_NOTE_LENGTH } from "@/features/tracking/limits";
 import type { ClimbRecord, PitchAnnotation, Segment } from "@/features/tracking/types";
 
@@ -12,14 +13,14 @@ export function reanchorAnnotations(
 ): PitchAnnotation[] {
   if (climb.pitchAnnotations.length === 0) return climb.pitchAnnotations;
   const pitchSegmentsById = new Map(
-    editedSegments.filter(isInPitch).map((segment) => [segment.id, segment]),
+    editedSegments
+      .filter(({ pitchNo }) => pitchNo !== null)
+      .map((segment) => [segment.id, segment]),
   );
+  const pitches = listPitches(segments);
   return climb.pitchAnnotations.map((annotation) => {
-    const pitchNo = segments.find((segment) => containsTime(segment, annotation.t))?.pitchNo;
-    if (!pitchNo) return annotation;
-    const candidates = segments
-      .filter((segment) => segment.pitchNo === pitchNo)
-      .flatMap(({ id }) => pitchSegmentsById.get(id) ?? []);
+    const pitch = pitches.find((group) => containsTime(group, annotation.t));
+    const candidates = pitch?.segments.flatMap(({ id }) => pitchSegmentsById.get(id) ?? []) ?? [];
     const target = candidates.find(({ endT }) => endT > annotation.t) ?? candidates.at(-1);
     if (!target || containsTime(target, annotation.t)) return annotation;
     return { ...annotation, t: target.startT };
@@ -31,11 +32,11 @@ export function reanchorAnnotations(
  * annotation that would exceed `MAX_NOTE_LENGTH` stays stored at its anchor.
  */
 export function moveOrphanedAnnotationsToNote(record: ClimbRecord): ClimbRecord {
-  const pitchSegments = record.segments.filter(isInPitch);
+  const pitches = listPitches(record.segments);
   const pitchAnnotations: PitchAnnotation[] = [];
   let { note } = record.climb;
   for (const annotation of record.climb.pitchAnnotations) {
-    const isOrphaned = !pitchSegments.some((segment) => containsTime(segment, annotation.t));
+    const isOrphaned = !pitches.some((pitch) => containsTime(pitch, annotation.t));
     const text = [annotation.grade, annotation.note].filter(Boolean).join(": ");
     const extendedNote = [note, text].filter(Boolean).join("\n");
     if (isOrphaned && extendedNote.length <= MAX_NOTE_LENGTH) note = extendedNote;
@@ -44,6 +45,6 @@ export function moveOrphanedAnnotationsToNote(record: ClimbRecord): ClimbRecord 
   return { ...record, climb: { ...record.climb, note, pitchAnnotations } };
 }
 
-function isInPitch(segment: Segment): boolean {
-  return segment.pitchNo !== null;
+function listPitches(segments: readonly Segment[]): SegmentGroup[] {
+  return groupSegments(segments).filter(({ kind }) => kind === "pitch");
 }

@@ -1,6 +1,10 @@
 import { sum } from "d3-array";
 
-import { groupSegments, type TimeSpan } from "@/features/tracking/figures/logEntries";
+import {
+  calculateOverlap,
+  groupSegments,
+  type TimeSpan,
+} from "@/features/tracking/figures/logEntries";
 import type { ClimbRecord, Segment } from "@/features/tracking/types";
 
 import { getRecordedHeight, replaceGroups } from "./regroup";
@@ -42,8 +46,6 @@ export function moveBoundaries(
 }
 
 function isCovered(segments: readonly Segment[], span: TimeSpan): boolean {
-  const coveredMs = sum(segments, ({ startT, endT }) =>
-    Math.max(0, Math.min(endT, span.endT) - Math.max(startT, span.startT)),
-  );
+  const coveredMs = sum(segments, (segment) => calculateOverlap(segment, span));
   return coveredMs === span.endT - span.startT;
 }

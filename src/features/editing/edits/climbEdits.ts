@@ -1,4 +1,4 @@
-import type { TimeSpan } from "@/features/tracking/figures/logEntries";
+import { calculateOverlap, type TimeSpan } from "@/features/tracking/figures/logEntries";
 import { roundToCentimetres } from "@/features/tracking/rounding";
 import { createSampleView, getRecordedEndTime } from "@/features/tracking/timeline/sampleView";
 import type { Climb, ClimbRecord, Segment } from "@/features/tracking/types";
@@ -48,9 +48,7 @@ export function setSpanSlope(
   slopeDeg: number | null,
 ): ClimbRecord {
   const isAffected = (segment: Segment): boolean =>
-    segment.endT > recordedSpan.startT &&
-    segment.startT < recordedSpan.endT &&
-    segment.slopeDeg !== slopeDeg;
+    calculateOverlap(segment, recordedSpan) > 0 && segment.slopeDeg !== slopeDeg;
   if (!record.segments.some(isAffected)) return record;
   const segments = record.segments.map((segment) =>
     isAffected(segment) ? { ...segment, slopeDeg, manual: true } : segment,

@@ -23,6 +23,11 @@ export interface Displacement {
   distanceM: number;
 }
 
+/** Returns the milliseconds that two spans share. */
+export function calculateOverlap(first: TimeSpan, second: TimeSpan): number {
+  return Math.max(0, Math.min(first.endT, second.endT) - Math.max(first.startT, second.startT));
+}
+
 export function getEntryKind(segment: Segment): LogEntryKind {
   if (segment.pitchNo !== null) return "pitch";
   return segment.rappelNo === null ? "rest" : "rappel";

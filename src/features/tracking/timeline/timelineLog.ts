@@ -1,5 +1,6 @@
 import { findPitchDetails, type PitchDetails } from "../figures/annotations";
 import {
+  calculateOverlap,
   groupSegments,
   measureGroup,
   type GroupMeasurements,
@@ -28,7 +29,7 @@ export function createLogEntries({ climb, segments }: ClimbRecord, view: SampleV
     const { kind } = group;
     const number = counts[kind] + 1;
     const clippedSegments = group.segments
-      .filter(({ startT, endT }) => endT > trimSpan.startT && startT < trimSpan.endT)
+      .filter((segment) => calculateOverlap(segment, trimSpan) > 0)
       .map((segment) => clipSegment(segment, view, number));
     const first = clippedSegments[0];
     const last = clippedSegments.at(-1);
