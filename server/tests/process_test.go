@@ -43,6 +43,19 @@ func TestInvalidConfigurationStopsStartAndNamesVariable(t *testing.T) {
 	}
 }
 
+func TestUnresponsiveDatabaseStopsStartAndNamesAddress(t *testing.T) {
+	listener := listenOnFreePort(t)
+	defer listener.Close()
+	address := listener.Addr().String()
+
+	output, err := newServerCommand(t, []string{
+		"MYSQL_DSN=user@tcp(" + address + ")/halfrope", "DATABASE_TIMEOUT=100ms", "PACKAGE_DIRECTORY=" + t.TempDir(),
+	}).CombinedOutput()
+
+	require.EqualError(t, err, "exit status 1")
+	assert.Contains(t, string(output), address)
+}
+
 func TestSIGTERMLetsUploadInProgressFinish(t *testing.T) {
 	store := newStorage(t)
 	server := startProcess(t, store)

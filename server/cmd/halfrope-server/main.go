@@ -9,12 +9,14 @@ import (
 	"net"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
 	"github.com/gin-gonic/gin"
 
 	"halfrope/server/internal/app"
+	"halfrope/server/internal/climbpackage"
 	"halfrope/server/internal/config"
 )
 
@@ -35,6 +37,7 @@ func run(logger *slog.Logger) error {
 	if err != nil {
 		return err
 	}
+	setDefaultMemoryLimit(cfg.MaxConcurrentValidations)
 	application, err := app.New(cfg, logger, time.Now)
 	if err != nil {
 		return err
@@ -46,4 +49,13 @@ func run(logger *slog.Logger) error {
 		return fmt.Errorf("LISTEN_ADDRESS: %w", err)
 	}
 	return application.Serve(ctx, listener)
+}
+
+// setDefaultMemoryLimit makes the garbage collector keep the heap near the validator's worst
+// case: for each validation, its buffer and two copies that encoding/json makes of a huge key.
+func setDefaultMemoryLimit(validationCount int64) {
+	const baseBytes, bytesPerValidation = 32 << 20, 3 * climbpackage.MaxJSONBytes
+	if os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetMemoryLimit(baseBytes + validationCount*bytesPerValidation)
+	}
 }

@@ -2,6 +2,7 @@ package cloud
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 
@@ -16,15 +17,21 @@ func (s *Service) ListClimbs(ctx context.Context, accountID database.AccountID) 
 	return s.DB.ListClimbs(ctx, accountID)
 }
 
-// OpenClimb returns a climb's package and its content hash, or database.ErrNotFound.
+// OpenClimb returns a climb's package and its content hash, ErrUnknownKey or database.ErrNotFound.
+// It checks key and finds the climb in one query, since a query takes about as long as the transfer.
 func (s *Service) OpenClimb(
-	ctx context.Context, accountID database.AccountID, climbID uuid.UUID,
+	ctx context.Context, key string, climbID uuid.UUID,
 ) (download Download, contentHash string, err error) {
 	download, err = s.openPackage(func() (string, error) {
-		climb, err := s.DB.GetClimb(ctx, accountID, climbID)
-		contentHash = climb.ContentHash
-		return climb.FileName, err
+		file, err := s.DB.GetClimbFile(ctx, hashSecret(key), climbID)
+		contentHash = file.ContentHash
+		return file.FileName, err
 	})
+	if errors.Is(err, database.ErrNotFound) {
+		if _, err := s.Authenticate(ctx, key); err != nil {
+			return Download{}, "", err
+		}
+	}
 	return download, contentHash, err
 }
 

@@ -20,12 +20,15 @@ type Climb struct {
 	SizeBytes   int64     `db:"size_bytes"`
 }
 
-const (
-	selectAccountClimbs = `
-		SELECT climb_id, name, created_at, revision, content_hash, file_name, size_bytes
-		FROM climbs WHERE account_id = ?`
-	selectAccountClimb = selectAccountClimbs + ` AND climb_id = ?`
-)
+// ClimbFile is the part of a Climb that a download needs.
+type ClimbFile struct {
+	ContentHash string `db:"content_hash"`
+	FileName    string `db:"file_name"`
+}
+
+const selectAccountClimbs = `
+	SELECT climb_id, name, created_at, revision, content_hash, file_name, size_bytes
+	FROM climbs WHERE account_id = ?`
 
 // ListClimbs returns the account's climbs, newest first.
 func (db *DB) ListClimbs(ctx context.Context, accountID AccountID) ([]Climb, error) {
@@ -34,16 +37,20 @@ func (db *DB) ListClimbs(ctx context.Context, accountID AccountID) ([]Climb, err
 	return climbs, wrapError("list climbs", err)
 }
 
-// GetClimb returns one of the account's climbs, or ErrNotFound.
-func (db *DB) GetClimb(ctx context.Context, accountID AccountID, climbID uuid.UUID) (Climb, error) {
-	var climb Climb
-	err := db.selectRow(ctx, &climb, selectAccountClimb, accountID, climbID)
-	return climb, wrapError("get climb", err)
+// GetClimbFile returns the file of a climb of the account that has keyHash, or ErrNotFound.
+func (db *DB) GetClimbFile(ctx context.Context, keyHash []byte, climbID uuid.UUID) (ClimbFile, error) {
+	var file ClimbFile
+	err := db.selectRow(ctx, &file, `
+		SELECT content_hash, file_name
+		FROM climbs JOIN accounts ON accounts.id = climbs.account_id
+		WHERE key_hash = ? AND climb_id = ?`,
+		keyHash, climbID)
+	return file, wrapError("get climb file", err)
 }
 
 // FindClimb returns one of the account's climbs, or the zero Climb and false.
 func (t *AccountTx) FindClimb(ctx context.Context, climbID uuid.UUID) (climb Climb, exists bool, err error) {
-	err = t.tx.GetContext(ctx, &climb, selectAccountClimb, t.accountID, climbID)
+	err = t.tx.GetContext(ctx, &climb, selectAccountClimbs+` AND climb_id = ?`, t.accountID, climbID)
 	if errors.Is(err, sql.ErrNoRows) {
 		return Climb{}, false, nil
 	}

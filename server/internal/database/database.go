@@ -70,6 +70,13 @@ func applyMigrations(dsn *mysql.Config) error {
 	pool := sql.OpenDB(connector)
 	defer pool.Close()
 
+	// golang-migrate would wait forever for a server that accepts the connection and never responds.
+	ctx, cancel := context.WithTimeout(context.Background(), dsn.Timeout)
+	defer cancel()
+	if err := pool.PingContext(ctx); err != nil {
+		return err
+	}
+
 	target, err := migratemysql.WithInstance(pool, &migratemysql.Config{})
 	if err != nil {
 		return err

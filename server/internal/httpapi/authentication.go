@@ -15,37 +15,36 @@ var authorizationPattern = regexp.MustCompile(`^(?i:Bearer) +([0-9a-f]{32})$`)
 
 // principal is the sender of a request. It is the zero value on a public route.
 type principal struct {
+	key string
+	// accountID is 0, which no account has, unless the key was found to be registered.
 	accountID database.AccountID
-	// unregisteredKey is set, in place of accountID, only on the registration route.
-	unregisteredKey string
 }
 
 type principalContextKey struct{}
 
 // authenticate requires a registered key on every route that it does not exempt by name.
-func authenticate(service *cloud.Service) func(*gin.Context) error {
-	return func(c *gin.Context) error {
-		route := getRoute(c)
-		if route == routeGetShare || route == routeGetHealth {
-			return nil
-		}
-		match := authorizationPattern.FindStringSubmatch(c.GetHeader("Authorization"))
-		if match == nil {
-			return errMalformedKey
-		}
-		key := match[1]
-
-		accountID, err := service.Authenticate(c.Request.Context(), key)
-		if errors.Is(err, cloud.ErrUnknownKey) && route == routeRegisterAccount {
-			c.Set(principalContextKey{}, principal{unregisteredKey: key})
-			return nil
-		}
-		if err != nil {
-			return err
-		}
-		c.Set(principalContextKey{}, principal{accountID: accountID})
+func (h *handlers) authenticate(c *gin.Context) error {
+	route := getRoute(c)
+	if route == routeGetShare || route == routeGetHealth {
 		return nil
 	}
+	match := authorizationPattern.FindStringSubmatch(c.GetHeader("Authorization"))
+	if match == nil {
+		return errMalformedKey
+	}
+	key := match[1]
+	if route == routeGetClimb { // Service.OpenClimb checks the key itself.
+		c.Set(principalContextKey{}, principal{key: key})
+		return nil
+	}
+
+	accountID, err := h.service.Authenticate(c.Request.Context(), key)
+	isNewRegistration := route == routeRegisterAccount && errors.Is(err, cloud.ErrUnknownKey)
+	if err != nil && !isNewRegistration {
+		return err
+	}
+	c.Set(principalContextKey{}, principal{key: key, accountID: accountID})
+	return nil
 }
 
 func getPrincipal(c *gin.Context) principal {

@@ -35,7 +35,7 @@ func (h *handlers) GetClimb(
 	ctx context.Context, request openapi.GetClimbRequestObject,
 ) (openapi.GetClimbResponseObject, error) {
 	ctx, caller := unwrapContext(ctx)
-	download, contentHash, err := h.service.OpenClimb(ctx, caller.accountID, request.CloudID)
+	download, contentHash, err := h.service.OpenClimb(ctx, caller.key, request.CloudID)
 	if err != nil {
 		return nil, err
 	}

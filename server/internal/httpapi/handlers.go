@@ -18,10 +18,8 @@ func (h *handlers) RegisterAccount(
 	ctx context.Context, _ openapi.RegisterAccountRequestObject,
 ) (openapi.RegisterAccountResponseObject, error) {
 	ctx, caller := unwrapContext(ctx)
-	if caller.unregisteredKey != "" {
-		if err := h.service.RegisterAccount(ctx, caller.unregisteredKey); err != nil {
-			return nil, err
-		}
+	if err := h.service.RegisterAccount(ctx, caller.key); err != nil {
+		return nil, err
 	}
 	return openapi.RegisterAccount204Response{}, nil
 }

@@ -63,10 +63,10 @@ func (l *RateLimiters) limitRequests(c *gin.Context) error {
 
 // limitRoute applies the limits of single routes. It runs after authentication.
 func (l *RateLimiters) limitRoute(c *gin.Context) error {
-	switch {
-	case getRoute(c) == routeGetShare:
+	switch route := getRoute(c); {
+	case route == routeGetShare:
 		return takeToken(c, l.shareLookups)
-	case getPrincipal(c).unregisteredKey != "":
+	case route == routeRegisterAccount && getPrincipal(c).accountID == 0:
 		return takeToken(c, l.registrations)
 	default:
 		return nil

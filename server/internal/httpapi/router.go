@@ -17,6 +17,7 @@ import (
 // Routes that a middleware treats specially, as getRoute returns them.
 const (
 	routeRegisterAccount = "PUT /account"
+	routeGetClimb        = "GET /climbs/:cloudId"
 	routePutClimb        = "PUT /climbs/:cloudId"
 	routeCreateShare     = "POST /shares"
 	routeGetShare        = "GET /shares/:code"
@@ -54,13 +55,14 @@ func NewRouter(options Options) (http.Handler, error) {
 	router.NoRoute(func(c *gin.Context) { writeError(c, errRouteNotFound) })
 	router.NoMethod(func(c *gin.Context) { writeError(c, errMethodNotAllowed) })
 
+	api := &handlers{service: options.Service}
 	// These run before the generated code parses a parameter or passes on the body.
 	routes := router.Group("",
-		abortOnError(authenticate(options.Service)),
+		abortOnError(api.authenticate),
 		abortOnError(options.RateLimiters.limitRoute),
 		abortOnError(checkUpload),
 	)
-	server := openapi.NewStrictHandlerWithOptions(&handlers{service: options.Service}, nil, openapi.StrictGinServerOptions{
+	server := openapi.NewStrictHandlerWithOptions(api, nil, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  func(c *gin.Context, _ error) { writeError(c, errInvalidRequest) },
 		HandlerErrorFunc:         writeError,
 		ResponseErrorHandlerFunc: writeError,
