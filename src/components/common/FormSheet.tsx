@@ -1,0 +1,29 @@
+import { useState, type ReactNode } from "react";
+import { Keyboard } from "react-native";
+
+import { Sheet, type SheetProps } from "@/components/ui/Sheet";
+
+import { UnsavedChangesDialog } from "./UnsavedChangesDialog";
+
+interface FormSheetProps extends SheetProps {
+  isDirty: boolean;
+}
+
+/** A sheet that asks before it closes with unsaved input. */
+export function FormSheet({ isDirty, onClose, ...sheetProps }: FormSheetProps): ReactNode {
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function requestConfirmation(): void {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <Sheet {...sheetProps} onClose={isDirty ? requestConfirmation : onClose} />
+      {isConfirming && (
+        <UnsavedChangesDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
+      )}
+    </>
+  );
+}
