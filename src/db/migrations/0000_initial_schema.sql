@@ -1,0 +1,76 @@
+CREATE TABLE `climbs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`created_at` text NOT NULL,
+	`utc_offset_min` integer NOT NULL,
+	`route_type` text NOT NULL,
+	`slope_deg` real NOT NULL,
+	`rope_length_m` real NOT NULL,
+	`rappel_rigging` text NOT NULL,
+	`planned_height_m` real,
+	`planned_pitches` integer,
+	`body_kg` real,
+	`start_pressure_hpa` real NOT NULL,
+	`status` text NOT NULL,
+	`revision` integer NOT NULL,
+	`cloud_id` text,
+	`cloud_synced_at` text,
+	`shared_from` integer NOT NULL,
+	`trim_start_t` integer,
+	`trim_end_t` integer,
+	`drift_correction_m` real NOT NULL,
+	`pitch_mark_times` text NOT NULL,
+	`detection_settings` text NOT NULL,
+	`note` text NOT NULL,
+	`pitch_annotations` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `climbs_created_at` ON `climbs` (`created_at`);--> statement-breakpoint
+CREATE UNIQUE INDEX `climbs_one_unfinished` ON `climbs` ((status <> 'finished')) WHERE status <> 'finished';--> statement-breakpoint
+CREATE TABLE `samples` (
+	`climb_id` text NOT NULL,
+	`t` integer NOT NULL,
+	`pressure_hpa` real NOT NULL,
+	`height_m` real NOT NULL,
+	`lat` real,
+	`lon` real,
+	`gps_acc_m` real,
+	PRIMARY KEY(`climb_id`, `t`),
+	FOREIGN KEY (`climb_id`) REFERENCES `climbs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `segments` (
+	`climb_id` text NOT NULL,
+	`id` integer NOT NULL,
+	`type` text NOT NULL,
+	`start_t` integer NOT NULL,
+	`end_t` integer NOT NULL,
+	`start_height_m` real NOT NULL,
+	`end_height_m` real NOT NULL,
+	`slope_deg` real,
+	`pitch_no` integer,
+	`rappel_no` integer,
+	`manual` integer NOT NULL,
+	PRIMARY KEY(`climb_id`, `id`),
+	FOREIGN KEY (`climb_id`) REFERENCES `climbs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `summaries` (
+	`climb_id` text PRIMARY KEY NOT NULL,
+	`summary` text NOT NULL,
+	`profile` text NOT NULL,
+	FOREIGN KEY (`climb_id`) REFERENCES `climbs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `route_presets` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`name` text NOT NULL,
+	`route_type` text NOT NULL,
+	`slope_deg` real NOT NULL,
+	`rope_length_m` real NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`overrides` text NOT NULL
+);

@@ -1,0 +1,4 @@
+export const settingsQueryKeys = {
+  settings: ["settings"],
+  routePresets: ["routePresets"],
+} as const;

@@ -1,0 +1,28 @@
+import type { AudioOutput } from "./audio/audioOutput";
+import type { Clipboard } from "./clipboard/clipboard";
+import type { Clock } from "./clock/clock";
+import type { DatabaseDriver } from "./database/databaseDriver";
+import type { Haptics } from "./haptics/haptics";
+import type { KeepAwake } from "./keepAwake/keepAwake";
+import type { LocationSource } from "./location/locationSource";
+import type { PressureSource } from "./pressure/pressureSource";
+import type { RandomSource } from "./random/randomSource";
+import type { RecordingService } from "./recordingService/recordingService";
+import type { TiltSource } from "./tilt/tiltSource";
+import type { TriggerSource } from "./triggers/triggerSource";
+
+/** Every device and network dependency of the app. An entry point hands them in. */
+export interface AppServices {
+  audioOutput: AudioOutput;
+  clipboard: Clipboard;
+  clock: Clock;
+  databaseDriver: DatabaseDriver;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  locationSource: LocationSource;
+  pressureSource: PressureSource;
+  randomSource: RandomSource;
+  recordingService: RecordingService;
+  tiltSource: TiltSource;
+  triggerSource: TriggerSource;
+}
