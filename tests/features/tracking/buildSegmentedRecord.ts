@@ -1,4 +1,3 @@
-
 import { calculatePressure, roundPressure } from "@/features/tracking/pressure";
 import { roundToCentimetres } from "@/features/tracking/rounding";
 import type { Climb, ClimbRecord, Segment } from "@/features/tracking/types";

@@ -1,0 +1,31 @@
+import { getLinkingURL, parse } from "expo-linking";
+import { z } from "zod";
+
+import { UNIT_SYSTEMS } from "@/lib/units";
+
+export const SCENARIO_NAMES = [
+  "multiPitch",
+  "sport",
+  "canyon",
+  "alpine",
+  "noisy",
+  "noSensor",
+] as const;
+export type ScenarioName = (typeof SCENARIO_NAMES)[number];
+
+const launchOptionsSchema = z.object({
+  scenario: z.enum(SCENARIO_NAMES).optional(),
+  /** Simulated seconds per second while recording. 0 stops the simulated clock. */
+  speed: z.coerce.number().min(0).default(30),
+  panel: z.enum(["visible", "hidden"]).default("visible"),
+  climbs: z.literal("sample").optional(),
+  units: z.enum(UNIT_SYSTEMS).optional(),
+  permissions: z.enum(["granted", "denied", "undetermined"]).default("granted"),
+});
+
+const launchUrl = getLinkingURL();
+
+/** The query parameters of the URL that opened the dev entry point. */
+export const launchOptions = launchOptionsSchema.parse(
+  launchUrl ? (parse(launchUrl).queryParams ?? {}) : {},
+);

@@ -1,0 +1,8 @@
+import type { ReactNode } from "react";
+
+import { Screen } from "@/components/common/Screen";
+import { TabHeader } from "@/components/common/TabHeader";
+
+export function ClimbingStyleScreen(): ReactNode {
+  return <Screen header={<TabHeader title="ClimbingStyle" />}>{null}</Screen>;
+}

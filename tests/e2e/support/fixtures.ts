@@ -1,0 +1,37 @@
+import { test as baseTest, expect } from "@playwright/test";
+
+export { expect };
+
+/** Playwright's `test`, which also fails when the page logs an error or throws. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    page.on("console", (message) => {
+      // Chromium itself logs this for each refused request, which several tests cause on purpose.
+      const isNetworkLog = message.text().startsWith("Failed to load resource");
+      if (message.type() === "error" && !isNetworkLog) errors.push(message.text());
+    });
+    await runTest(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Opens the dev entry point. `launchOptions` become its query parameters. */
+export async function openApp(page, launchOptions = {}) {
+  await page.goto(`/?${new URLSearchParams({ panel: "hidden", ...launchOptions })}`);
+  await page.getByRole("tab", { name: "Live" }).waitFor({ timeout: 90_000 });
+}
+
+export async function pressButton(page, name) {
+  await page.getByRole("button", { name, exact: true }).last().click();
+}
+
+export async function openTab(page, name) {
+  await page.getByRole("tab", { name }).click();
+}
+
+export async function openClimb(page, name) {
+  await openTab(page, "Climbs");
+  await pressButton(page, new RegExp(`^${name}`));
+}
