@@ -1,8 +1,62 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useState, type ReactNode } from "react";
 
+import { EmptyState } from "@/components/common/EmptyState";
 import { Screen } from "@/components/common/Screen";
 import { TabHeader } from "@/components/common/TabHeader";
+import { Button } from "@/components/ui/Button";
+import { ClimbListFallback } from "@/features/climbs/components/ClimbListFallback";
+import { DeleteClimbDialog } from "@/features/climbs/components/DeleteClimbDialog";
+import { ClimbList } from "@/features/climbs/components/list/ClimbList";
+import { useClimbOverviews } from "@/features/climbs/hooks/useClimbQueries";
+import type { Climb } from "@/features/tracking/types";
 
 export function ClimbsScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Climbs" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const query = useClimbOverviews();
+  const [climbToDelete, setClimbToDelete] = useState<Climb | null>(null);
+  const openClimb = useCallback(
+    (climb: Climb) => navigation.navigate("ClimbDetail", { climbId: climb.id }),
+    [navigation],
+  );
+  const hasClimbs = query.isSuccess && query.data.length > 0;
+
+  const importButton = (
+    <Button
+      label="Import"
+      icon="download"
+      variant="outline"
+      size="pill"
+      className="bg-panel"
+      onPress={() => navigation.navigate("Import")}
+    />
+  );
+
+  return (
+    <Screen header={<TabHeader title="Climbs" trailing={importButton} />} isScrollable={!hasClimbs}>
+      {!query.isSuccess && <ClimbListFallback query={query} />}
+      {query.isSuccess && !hasClimbs && (
+        <EmptyState
+          title="No climbs yet — start one from Live"
+          message="Every pitch, rappel and rest you record will be here."
+          color="accent"
+        >
+          <Button
+            label="Go to Live"
+            onPress={() => navigation.navigate("Tabs", { screen: "Live" })}
+          />
+        </EmptyState>
+      )}
+      {hasClimbs && (
+        <ClimbList overviews={query.data} onOpen={openClimb} onDelete={setClimbToDelete} />
+      )}
+      {climbToDelete && (
+        <DeleteClimbDialog
+          climb={climbToDelete}
+          onDeleted={() => setClimbToDelete(null)}
+          onCancel={() => setClimbToDelete(null)}
+        />
+      )}
+    </Screen>
+  );
 }

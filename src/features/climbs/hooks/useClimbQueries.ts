@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { useQuery, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
 import { useDatabase } from "@/db/DatabaseContext";
 import type { ClimbRecord } from "@/features/tracking/types";
@@ -20,10 +20,16 @@ export function useClimbOverviews(): UseQueryResult<ClimbOverview[]> {
 /** `data` is null for a climb that doesn't exist. */
 export function useClimbOverview(climbId: string): UseQueryResult<ClimbOverview | null> {
   const database = useDatabase();
+  const queryClient = useQueryClient();
   return useQuery({
     queryKey: climbQueryKeys.getOverviewKey(climbId),
     queryFn: () =>
       database.runTransaction((transaction) => findClimbOverview(transaction, climbId)),
+    placeholderData: () =>
+      queryClient
+        .getQueryData<ClimbOverview[]>(climbQueryKeys.list)
+        ?.find(({ climb }) => climb.id === climbId),
+    gcTime: 0,
   });
 }
 

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+
+import { Screen } from "@/components/common/Screen";
+import type { ClimbRecord } from "@/features/tracking/types";
+
+import { useClimbRecord } from "../hooks/useClimbQueries";
+import { ClimbQueryFallback } from "./ClimbQueryFallback";
+
+interface ClimbRecordGateProps {
+  climbId: string;
+  /** The header of the loading, error and not-found screens. */
+  header: ReactNode;
+  /** Renders the whole screen, its own header included. */
+  children: (record: ClimbRecord) => ReactNode;
+}
+
+export function ClimbRecordGate({ climbId, header, children }: ClimbRecordGateProps): ReactNode {
+  const query = useClimbRecord(climbId);
+  if (query.data) return children(query.data);
+  return (
+    <Screen header={header}>
+      <ClimbQueryFallback query={query} />
+    </Screen>
+  );
+}

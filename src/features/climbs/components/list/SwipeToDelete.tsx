@@ -1,0 +1,44 @@
+import { useRef, type ReactNode } from "react";
+import { View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { Icon } from "@/components/ui/Icon";
+import { Text } from "@/components/ui/Text";
+
+const SWIPE_THRESHOLD_PX = 72;
+
+function renderDeleteHint(): ReactNode {
+  return (
+    <View aria-hidden className="w-28 items-center justify-center gap-1 bg-destructive">
+      <Icon name="trash-2" color="inverse" />
+      <Text variant="captionStrong" color="inverse">
+        Delete
+      </Text>
+    </View>
+  );
+}
+
+interface SwipeToDeleteProps {
+  onSwipe: () => void;
+  /** Must be opaque, since it covers the hint. */
+  children: ReactNode;
+}
+
+/** The row closes again on release, so a recycled list cell is never left open. */
+export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactNode {
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      rightThreshold={SWIPE_THRESHOLD_PX}
+      overshootRight={false}
+      renderRightActions={renderDeleteHint}
+      onSwipeableWillOpen={() => {
+        swipeableRef.current?.close();
+        onSwipe();
+      }}
+    >
+      {children}
+    </Swipeable>
+  );
+}
