@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ToastHost } from "./components/common/ToastHost";
+import { AnnouncerProvider } from "./features/voice/AnnouncerProvider";
 import { createAppQueryClient } from "./lib/queryClient";
 import { colors } from "./lib/theme";
 import { NavigationRoot } from "./navigation/NavigationRoot";
@@ -28,9 +29,11 @@ export function App({ services, children }: AppProps): ReactNode {
         <ServicesContext value={services}>
           <QueryClientProvider client={queryClient}>
             <StartupGate>
-              <RenderErrorBoundary>
-                <NavigationRoot />
-              </RenderErrorBoundary>
+              <AnnouncerProvider>
+                <RenderErrorBoundary>
+                  <NavigationRoot />
+                </RenderErrorBoundary>
+              </AnnouncerProvider>
               {children}
             </StartupGate>
           </QueryClientProvider>
