@@ -62,6 +62,13 @@ CREATE TABLE `summaries` (
 	FOREIGN KEY (`climb_id`) REFERENCES `climbs`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `recordings` (
+	`climb_id` text PRIMARY KEY NOT NULL,
+	`pause_times` text NOT NULL,
+	`reference_plan` text,
+	FOREIGN KEY (`climb_id`) REFERENCES `climbs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `route_presets` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`name` text NOT NULL,
