@@ -1,0 +1,79 @@
+import { z } from "zod";
+
+import type { ClimbRecord, Sample, Segment } from "@/features/tracking/types";
+
+import { PackageError } from "./packageError";
+import {
+  envelopeSchema,
+  FORMAT_VERSION,
+  sampleSchema,
+  segmentSchema,
+  versionSchema,
+} from "./packageSchema";
+import { processInSlices, type ProgressListener } from "./slices";
+
+const ROWS_PER_SLICE = 250;
+
+/** Converts parsed JSON to a record, dropping unknown fields, or throws a `PackageError`. */
+export async function validatePackage(
+  document: unknown,
+  onProgress: ProgressListener,
+): Promise<ClimbRecord> {
+  const version = versionSchema.safeParse(document);
+  if (!version.success) throw new PackageError("notAPackage");
+  if (version.data.formatVersion > FORMAT_VERSION) throw new PackageError("newerVersion");
+
+  const envelope = parseValue(envelopeSchema, document, []);
+  const segments = await parseRows(segmentSchema, envelope.segments, "segments");
+  assertSegmentSequence(segments);
+  const samples = await parseRows(sampleSchema, envelope.samples, "samples", onProgress);
+  assertSampleOrder(samples);
+  return { climb: { ...envelope.climb, cloudId: null, cloudSyncedAt: null }, segments, samples };
+}
+
+function parseValue<Value>(schema: z.ZodType<Value>, input: unknown, path: PropertyKey[]): Value {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  throw new PackageError("invalidValue", {
+    path: z.core.toDotPath([...path, ...(result.error.issues[0]?.path ?? [])]),
+    cause: result.error,
+  });
+}
+
+async function parseRows<Row>(
+  schema: z.ZodType<Row>,
+  inputs: readonly unknown[],
+  fieldName: string,
+  onProgress?: ProgressListener,
+): Promise<Row[]> {
+  const rows: Row[] = [];
+
+  function parseSlice(startIndex: number, endIndex: number): void {
+    for (let index = startIndex; index < endIndex; index++) {
+      rows.push(parseValue(schema, inputs[index], [fieldName, index]));
+    }
+  }
+
+  await processInSlices(inputs.length, ROWS_PER_SLICE, parseSlice, onProgress);
+  return rows;
+}
+
+function assertSegmentSequence(segments: readonly Segment[]): void {
+  const ids = new Set<number>();
+  let previousEndT = 0;
+  segments.forEach(({ id, startT, endT }, index) => {
+    const path = `segments[${index}]`;
+    if (startT < previousEndT) throw new PackageError("overlappingSegments", { path });
+    if (ids.has(id)) throw new PackageError("invalidValue", { path: `${path}.id` });
+    ids.add(id);
+    previousEndT = endT;
+  });
+}
+
+function assertSampleOrder(samples: readonly Sample[]): void {
+  let previousT = -1;
+  samples.forEach(({ t }, index) => {
+    if (t <= previousT) throw new PackageError("unorderedSamples", { path: `samples[${index}]` });
+    previousT = t;
+  });
+}
