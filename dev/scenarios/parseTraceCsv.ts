@@ -1,5 +1,6 @@
 import Papa from "papaparse";
 
+import { isValidPressure, PRESSURE_RANGE_HPA } from "@/features/tracking/pressure";
 import type { Reading } from "@/features/tracking/sampler";
 
 const TIME_COLUMN = "elapsed_ms";
@@ -17,12 +18,16 @@ export function parseTraceCsv(text: string): Reading[] {
   for (const column of [TIME_COLUMN, PRESSURE_COLUMN]) {
     if (!meta.fields?.includes(column)) throw new Error(`the header has no "${column}" column`);
   }
-  if (rows.length === 0) throw new Error("the trace has no data rows");
 
-  return rows.map((row, rowIndex) => ({
+  const readings = rows.map((row, rowIndex) => ({
     t: parseNumber(row, rowIndex, TIME_COLUMN),
     pressureHpa: parseNumber(row, rowIndex, PRESSURE_COLUMN),
   }));
+  if (!readings.some(({ pressureHpa }) => isValidPressure(pressureHpa))) {
+    const { min, max } = PRESSURE_RANGE_HPA;
+    throw new Error(`no data row has a ${PRESSURE_COLUMN} from ${min} to ${max}`);
+  }
+  return readings;
 }
 
 function parseNumber(row: Row, rowIndex: number, column: string): number {

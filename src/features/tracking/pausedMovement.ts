@@ -1,26 +1,28 @@
-import { MIN_RUN_HEIGHT_M } from "./detection/run";
+import { createSpikeFilter } from "./detection/spikeFilter";
+import { getJumpThreshold } from "./detection/thresholds";
 import { createSampler, MEDIAN_SAMPLE_COUNT, type Reading } from "./sampler";
 
-/** Exceeds the length of a pressure spike. */
-const MIN_DISPLACED_SAMPLES = 5;
-const MARGIN_PER_NOISE = 1;
+/** 4 m, less the rounding of pressure on capture. */
+const MIN_DISPLACEMENT_M = 3.98;
+const DISPLACEMENT_PER_NOISE = 4;
 
-/** Takes each reading of one pause. Returns true once, when the climber has moved 4 m. */
+/** Takes each reading of one pause. Returns true once, when the climber has moved. */
 export type PausedMovementDetector = (reading: Reading) => boolean;
 
 export function createPausedMovementDetector(noiseM: number): PausedMovementDetector {
   const sampler = createSampler(null);
+  const acceptPoint = createSpikeFilter();
+  const thresholdM = Math.max(MIN_DISPLACEMENT_M, DISPLACEMENT_PER_NOISE * noiseM);
   let sampleCount = 0;
   let referenceM = 0;
-  let displacedCount = 0;
+  let hasMoved = false;
 
   return (reading) => {
     const sample = sampler.addReading(reading);
-    if (!sample || displacedCount === MIN_DISPLACED_SAMPLES) return false;
+    if (!sample || hasMoved || !acceptPoint(sample, getJumpThreshold(noiseM))) return false;
+    // The first height with a full median is the reference, since a single reading can be a spike.
     if (++sampleCount <= MEDIAN_SAMPLE_COUNT) referenceM = sample.heightM;
-    const isDisplaced =
-      Math.abs(sample.heightM - referenceM) >= MIN_RUN_HEIGHT_M + MARGIN_PER_NOISE * noiseM;
-    displacedCount = isDisplaced ? displacedCount + 1 : 0;
-    return displacedCount === MIN_DISPLACED_SAMPLES;
+    hasMoved = Math.abs(sample.heightM - referenceM) >= thresholdM;
+    return hasMoved;
   };
 }

@@ -8,22 +8,22 @@ import type { Tracker, TrackerConfig, TrackingEvent, TrackingState } from "./tra
 const NOISY_LEVEL_M = 1;
 
 export function createTracker(initialConfig: TrackerConfig): Tracker {
-  const detector = createDetector(initialConfig);
-  const ropeMonitor = createRopeMonitor();
   let config = initialConfig;
   let heightM = 0;
   let announcedStartT = -Infinity;
   let detectPausedMovement: PausedMovementDetector | null = null;
+  const detector = createDetector(initialConfig);
+  const ropeMonitor = createRopeMonitor(() => config);
 
-  function announceNewRun(): TrackingEvent[] {
+  function announceNewRun(): TrackingEvent | null {
     const run = getOpenRun(detector.getDetection().runs);
-    if (!run || run.start.t <= announcedStartT) return [];
-    const segment = detector
-      .getSegments(false)
-      .openSegments.findLast(({ startT }) => startT < run.end.t);
+    if (!run || run.start.t <= announcedStartT) return null;
     announcedStartT = run.start.t;
-    if (segment?.pitchNo) return [{ type: "pitchConfirmed", pitchNo: segment.pitchNo }];
-    return segment?.rappelNo ? [{ type: "rappelConfirmed", rappelNo: segment.rappelNo }] : [];
+    const segment = detector
+      .getLiveSegments()
+      .openSegments.findLast(({ startT }) => startT < run.end.t);
+    if (segment?.pitchNo) return { type: "pitchConfirmed", pitchNo: segment.pitchNo };
+    return segment?.rappelNo ? { type: "rappelConfirmed", rappelNo: segment.rappelNo } : null;
   }
 
   function getState(): TrackingState {
@@ -36,8 +36,8 @@ export function createTracker(initialConfig: TrackerConfig): Tracker {
       activitySinceT: motion.activitySinceT,
       noiseM,
       isNoisy: noiseM > NOISY_LEVEL_M,
-      rope: ropeMonitor.getGauge(detection, config),
-      ...detector.getSegments(true),
+      rope: ropeMonitor.getGauge(detection),
+      ...detector.getLiveSegments(),
     };
   }
 
@@ -46,7 +46,8 @@ export function createTracker(initialConfig: TrackerConfig): Tracker {
       heightM = sample.heightM;
       detectPausedMovement = null;
       detector.addSample(sample);
-      return [...announceNewRun(), ...ropeMonitor.update(detector.getDetection(), config)];
+      const events = [announceNewRun(), ropeMonitor.update(detector.getDetection())];
+      return events.filter((event) => event !== null);
     },
     markPitch: () => {
       detector.addMark();
@@ -67,7 +68,7 @@ export function createTracker(initialConfig: TrackerConfig): Tracker {
     setWarningsMuted: (isMuted) => ropeMonitor.setMuted(detector.getDetection(), isMuted),
     getState,
     finish: () => {
-      const { settledSegments, openSegments } = detector.getSegments(false);
+      const { settledSegments, openSegments } = detector.getFinalSegments();
       return [...settledSegments, ...openSegments];
     },
   };

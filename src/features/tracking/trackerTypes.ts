@@ -68,7 +68,10 @@ export interface TrackingState {
   noiseM: number;
   isNoisy: boolean;
   rope: RopeGauge;
-  /** Final segments, up to the end of a whole pitch or rappel. A new array only when it grows. */
+  /**
+   * Final segments, up to the end of a whole pitch or rappel. The array is replaced when it grows,
+   * and by `undoPitchMark`, the only call that can shorten it.
+   */
   settledSegments: readonly Segment[];
   /** Revisable segments from the end of `settledSegments` to the last sample. */
   openSegments: readonly Segment[];

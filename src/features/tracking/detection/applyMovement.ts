@@ -20,7 +20,9 @@ import {
 } from "./runState";
 
 /** A smaller descent is sitting down or weighting the rope. */
-const MIN_DESCENT_M = 1;
+const MIN_DESCENT_M = 1.5;
+/** A smaller descent starts a rappel only if more descent follows within this time. */
+const SMALL_DESCENT_TIMEOUT_MS = 45_000;
 /** A candidate is withdrawn when less than this share of its height remains. */
 const MIN_RETAINED_RATIO = 0.5;
 
@@ -33,10 +35,7 @@ export function applyMovement(
   const { boundary } = previousState;
   const movement =
     boundary && detected.start.t <= boundary.t ? { ...detected, start: boundary } : detected;
-  if (
-    movement.end.t <= movement.start.t ||
-    getNetHeight(movement) < (movement.direction === 1 ? MIN_PROGRESS_M : MIN_DESCENT_M)
-  )
+  if (movement.end.t <= movement.start.t || getNetHeight(movement) < MIN_PROGRESS_M)
     return previousState;
 
   const state = { ...applyRest(previousState, movement.start.t, config), boundary: movement.end };
@@ -55,13 +54,14 @@ export function applyMovement(
 function extendOpenRun(state: RunState, openRun: Run, movement: Movement): RunState {
   const fall = getFall(state);
   const progressM = getProgress(openRun.direction, (fall ?? openRun).end, movement.end);
-  if (progressM < (fall ? MIN_FALL_M : MIN_PROGRESS_M)) return state;
+  const minProgressM = openRun.direction === 1 ? MIN_PROGRESS_M : MIN_DESCENT_M;
+  if (progressM < (fall ? MIN_FALL_M : minProgressM)) return state;
   return { ...state, currentRun: joinRuns(openRun, createRun(movement)), candidateRun: null };
 }
 
 function updateCandidate(candidate: Run | null, movement: Movement): Run {
   const run = createRun(movement);
-  if (!candidate) return run;
+  if (!candidate || isExpiredSmallDescent(candidate, movement.start.t)) return run;
 
   const isContinuation = candidate.direction === movement.direction;
   const retainedM = getProgress(
@@ -71,6 +71,11 @@ function updateCandidate(candidate: Run | null, movement: Movement): Run {
   );
   if (retainedM < MIN_RETAINED_RATIO * getNetHeight(candidate)) return run;
   return isContinuation ? joinRuns(candidate, run) : candidate;
+}
+
+function isExpiredSmallDescent(candidate: Run, t: number): boolean {
+  const isSmallDescent = candidate.direction === -1 && getNetHeight(candidate) < MIN_DESCENT_M;
+  return isSmallDescent && t - candidate.end.t > SMALL_DESCENT_TIMEOUT_MS;
 }
 
 /** Returns null while `candidate` is not a run. */

@@ -6,43 +6,62 @@ import type { Direction, Point } from "./movement";
 /** Longest part of a stop that is measured for its height. */
 const MAX_LEVEL_S = 60;
 
-/** A boundary between a stop and a movement. */
+/** A boundary between a stop and a movement, at the height of the stop. */
 export interface Breakpoint extends Point {
   index: number;
 }
 
-/** Fits a stop followed by a movement to the inclusive index range. */
-export function findOnset(
-  series: HeightSeries,
-  startIndex: number,
-  endIndex: number,
-  direction: Direction,
-): Breakpoint {
-  const { offset, levelM } = fitHinge(series.getHeights(startIndex, endIndex), direction);
-  const index = startIndex + offset;
-  return { index, t: series.getTime(index), heightM: levelM };
+interface FitOptions {
+  /** Inclusive index range. */
+  startIndex: number;
+  endIndex: number;
+  direction: Direction;
+  /** A shorter stop is measured over this time all the same, so that no outlier is its height. */
+  smoothingS: number;
 }
 
-/** Fits a movement followed by a stop to the inclusive index range. */
+/** Fits a stop followed by a movement. */
+export function findOnset(
+  series: HeightSeries,
+  { startIndex, endIndex, direction, smoothingS }: FitOptions,
+): Breakpoint {
+  const index = startIndex + fitHinge(series.getHeights(startIndex, endIndex), direction);
+  // After Start or a gap the sampler's median is not yet full, and blurs the heights at the onset.
+  const levelEndIndex = Math.max(startIndex, index - MEDIAN_DELAY_S);
+  const heightM = measureLevel(
+    series,
+    Math.max(startIndex, index - MAX_LEVEL_S),
+    levelEndIndex,
+    smoothingS,
+  );
+  return { index, t: series.getTime(index), heightM };
+}
+
+/** Fits a movement followed by a stop. */
 export function findStop(
+  series: HeightSeries,
+  { startIndex, endIndex, direction, smoothingS }: FitOptions,
+): Breakpoint {
+  const index = endIndex - fitHinge(series.getHeights(startIndex, endIndex).reverse(), -direction);
+  const heightM = measureLevel(series, index, Math.min(endIndex, index + MAX_LEVEL_S), smoothingS);
+  return { index, t: series.getTime(index), heightM };
+}
+
+function measureLevel(
   series: HeightSeries,
   startIndex: number,
   endIndex: number,
-  direction: Direction,
-): Breakpoint {
-  const { offset, levelM } = fitHinge(
-    series.getHeights(startIndex, endIndex).reverse(),
-    -direction,
-  );
-  const index = endIndex - offset;
-  return { index, t: series.getTime(index), heightM: levelM };
+  minLengthS: number,
+): number {
+  const paddingS = Math.max(0, Math.floor((minLengthS - (endIndex - startIndex)) / 2));
+  return median(series.getHeights(startIndex - paddingS, endIndex + paddingS)) ?? 0;
 }
 
 /**
- * Least-squares fit of a level that turns into a slope of sign `slopeSign` at `offset`. The best
- * offset is the one whose ramp (0 up to the offset, then 1, 2, 3...) correlates most with the heights.
+ * Returns the offset at which a level turns into a slope of sign `slopeSign`, by least squares: the
+ * offset whose ramp (0 up to it, then 1, 2, 3 and so on) correlates most with the heights.
  */
-function fitHinge(heightsM: number[], slopeSign: number): { offset: number; levelM: number } {
+function fitHinge(heightsM: readonly number[], slopeSign: number): number {
   const meanM = mean(heightsM) ?? 0;
   let best = { offset: heightsM.length - 1, score: 0 };
   let deviationSum = 0;
@@ -60,11 +79,5 @@ function fitHinge(heightsM: number[], slopeSign: number): { offset: number; leve
       (slopeSign * covariance) / Math.sqrt(rampSquareSum - rampSum ** 2 / heightsM.length);
     if (score > best.score) best = { offset, score };
   }
-
-  // After Start or a gap the sampler's median is not yet full, and blurs the heights at the hinge.
-  const levelCount = Math.max(1, best.offset + 1 - MEDIAN_DELAY_S);
-  return {
-    offset: best.offset,
-    levelM: median(heightsM.slice(0, levelCount).slice(-MAX_LEVEL_S)) ?? meanM,
-  };
+  return best.offset;
 }

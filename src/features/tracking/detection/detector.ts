@@ -1,8 +1,15 @@
 import { calculateHeight } from "../pressure";
 import { MAX_SAMPLE_INTERVAL_MS } from "../sampler";
-import type { Sample, Segment } from "../types";
+import type { TrackingState } from "../trackerTypes";
+import type { Sample } from "../types";
 import { applyMovement } from "./applyMovement";
-import { createMotionDetector, type Motion, type MotionDetector } from "./motionDetector";
+import {
+  createMotionEstimator,
+  INITIAL_MOTION,
+  type Motion,
+  type MotionEstimator,
+} from "./motionEstimator";
+import type { Movement } from "./movement";
 import { createNoiseEstimator } from "./noiseEstimator";
 import type { Run, RunConfig } from "./run";
 import { createRunLog } from "./runLog";
@@ -13,11 +20,11 @@ import { getThresholds } from "./thresholds";
 export interface Detection {
   motion: Motion;
   noiseM: number;
-  /** Smallest height change that is not noise. */
-  toleranceM: number;
   /** Includes the movement in progress. */
   runs: RunState;
 }
+
+type SegmentParts = Pick<TrackingState, "settledSegments" | "openSegments">;
 
 interface Detector {
   addSample: (sample: Sample) => void;
@@ -25,22 +32,10 @@ interface Detector {
   addMark: () => void;
   removeLastMark: () => void;
   getDetection: () => Detection;
-  getSegments: (includesProvisional: boolean) => {
-    settledSegments: readonly Segment[];
-    openSegments: Segment[];
-  };
+  /** Includes a provisional pitch or rappel. */
+  getLiveSegments: () => SegmentParts;
+  getFinalSegments: () => SegmentParts;
 }
-
-const INITIAL_MOTION: Motion = {
-  t: 0,
-  heightM: 0,
-  smoothedHeightM: 0,
-  speedMps: 0,
-  activity: "rest",
-  activitySinceT: 0,
-  activeMovement: null,
-  completedMovement: null,
-};
 
 /** Chains the detection stages: samples to motion, motion to runs, and runs to segments. */
 export function createDetector(config: RunConfig): Detector {
@@ -48,58 +43,63 @@ export function createDetector(config: RunConfig): Detector {
   const estimateNoise = createNoiseEstimator();
   const runLog = createRunLog(config);
   const segmentLog = createSegmentLog(settings);
-  let detectMotion: MotionDetector | null = null;
+  let motionEstimator: MotionEstimator | null = null;
   let firstPressureHpa: number | null = null;
   let isPaused = false;
-  let detection: Detection = {
-    motion: INITIAL_MOTION,
-    noiseM: 0,
-    toleranceM: 0,
-    runs: runLog.getState(),
-  };
+  let thresholds = getThresholds(0, settings);
+  let detection: Detection = { motion: INITIAL_MOTION, noiseM: 0, runs: runLog.getState() };
 
-  function getRuns({ activeMovement }: Motion): RunState {
-    return activeMovement
-      ? applyMovement(runLog.getState(), activeMovement, config)
-      : runLog.getState();
+  function getRunsWith(movement: Movement | null): RunState {
+    return movement ? applyMovement(runLog.getState(), movement, config) : runLog.getState();
   }
 
-  function endGap(sample: Sample, toleranceM: number): void {
-    const { motion } = detection;
-    if (motion.activeMovement)
-      runLog.addEvent({ type: "movement", movement: motion.activeMovement });
-    runLog.addEvent({
-      type: "gap",
-      gap: { start: motion, end: sample, isPause: isPaused, toleranceM },
-    });
-    detectMotion = null;
+  function updateDetection({ motion, noiseM }: Omit<Detection, "runs">): void {
+    detection = { motion, noiseM, runs: getRunsWith(motion.activeMovement) };
+  }
+
+  function getFinalMovement(): Movement | null {
+    return motionEstimator?.getFinalMovement(thresholds) ?? null;
+  }
+
+  function logMovement(movement: Movement | null): void {
+    if (movement) runLog.addEvent({ type: "movement", movement });
+  }
+
+  function logGap(end: Sample): void {
+    logMovement(getFinalMovement());
+    const gap = { start: detection.motion, end, isPause: isPaused, toleranceM: thresholds.jumpM };
+    runLog.addEvent({ type: "gap", gap });
   }
 
   function addSample(sample: Sample): void {
-    firstPressureHpa ??= sample.pressureHpa;
-    const noiseM = estimateNoise(calculateHeight(sample.pressureHpa, firstPressureHpa));
-    const thresholds = getThresholds(noiseM, settings);
-    const followsGap =
-      detectMotion !== null && (isPaused || sample.t - detection.motion.t > MAX_SAMPLE_INTERVAL_MS);
-    if (followsGap) endGap(sample, thresholds.jumpM);
+    const followsGap = isPaused || sample.t - detection.motion.t > MAX_SAMPLE_INTERVAL_MS;
+    if (motionEstimator && followsGap) logGap(sample);
+    if (!motionEstimator || followsGap) motionEstimator = createMotionEstimator(sample, settings);
     isPaused = false;
 
-    detectMotion ??= createMotionDetector(sample, settings);
-    const motion = detectMotion(sample, thresholds);
+    firstPressureHpa ??= sample.pressureHpa;
+    const noiseM = estimateNoise(calculateHeight(sample.pressureHpa, firstPressureHpa));
+    thresholds = getThresholds(noiseM, settings);
+    const motion = motionEstimator.addSample(sample, thresholds);
+
     segmentLog.addPoint(motion, followsGap);
-    if (motion.completedMovement)
-      runLog.addEvent({ type: "movement", movement: motion.completedMovement });
+    logMovement(motion.completedMovement);
     // A movement that began within the last rate window may not be detected yet.
     if (!motion.activeMovement) runLog.extendRest(sample.t - thresholds.rateWindowS * 1000);
-    detection = { motion, noiseM, toleranceM: thresholds.toleranceM, runs: getRuns(motion) };
+    updateDetection({ motion, noiseM });
   }
 
-  /** A retreat from the open run is listed as a run only while the badge shows it. */
-  function getProvisionalRuns(): Run[] {
-    const { motion, runs } = detection;
-    const { candidateRun } = runs;
-    const isShown = motion.activity !== "rest" && candidateRun?.end.t === motion.t;
-    return candidateRun && (isShown || !getOpenRun(runs)) ? [candidateRun] : [];
+  function buildSegments(runs: RunState, provisionalRuns: readonly Run[]): SegmentParts {
+    const { closedRuns } = runLog.getState();
+    const unsettledRuns = [
+      ...runs.closedRuns.slice(closedRuns.length),
+      ...getRevisableRuns(runs),
+      ...provisionalRuns,
+    ];
+    return {
+      settledSegments: segmentLog.settleRuns(closedRuns),
+      openSegments: segmentLog.buildOpenSegments(unsettledRuns),
+    };
   }
 
   return {
@@ -108,31 +108,27 @@ export function createDetector(config: RunConfig): Detector {
       isPaused = true;
     },
     addMark: () => {
-      const { motion } = detection;
       runLog.addEvent({
         type: "mark",
-        point: motion.activeMovement?.end ?? motion,
-        activeMovement: motion.activeMovement,
+        point: detection.motion,
+        activeMovement: getFinalMovement(),
       });
-      detection = { ...detection, runs: getRuns(motion) };
+      updateDetection(detection);
     },
     removeLastMark: () => {
       runLog.removeLastMark();
       segmentLog.clearSettledRuns();
-      detection = { ...detection, runs: getRuns(detection.motion) };
+      updateDetection(detection);
     },
     getDetection: () => detection,
-    getSegments: (includesProvisional) => {
-      const { closedRuns } = runLog.getState();
-      const openRuns = [
-        ...detection.runs.closedRuns.slice(closedRuns.length),
-        ...getRevisableRuns(detection.runs),
-        ...(includesProvisional ? getProvisionalRuns() : []),
-      ];
-      return {
-        settledSegments: segmentLog.settleRuns(closedRuns),
-        openSegments: segmentLog.buildOpenSegments(openRuns),
-      };
-    },
+    getLiveSegments: () => buildSegments(detection.runs, getProvisionalRuns(detection)),
+    getFinalSegments: () => buildSegments(getRunsWith(getFinalMovement()), []),
   };
+}
+
+/** A retreat from the open run is listed as a run only while the badge shows it. */
+function getProvisionalRuns({ motion, runs }: Detection): Run[] {
+  const { candidateRun } = runs;
+  const isShown = motion.activity !== "rest" && candidateRun?.end.t === motion.t;
+  return candidateRun && (isShown || !getOpenRun(runs)) ? [candidateRun] : [];
 }

@@ -12,6 +12,9 @@ export interface HeightSeries {
   getLastIndex: () => number;
   /** Takes constant time. Clamps both indexes to zero. */
   getMean: (startIndex: number, endIndex: number) => number;
+  /** Returns the mean of the `lengthS` heights that end `ageS` before the last one. */
+  getTrailingMean: (lengthS: number, ageS?: number) => number;
+  /** Omits the indexes outside the series. */
   getHeights: (startIndex: number, endIndex: number) => number[];
   /** Returns when the climber was at the height with this index. */
   getTime: (index: number) => number;
@@ -41,9 +44,13 @@ export function createHeightSeries(startT: number): HeightSeries {
   return {
     append,
     getMean,
+    getTrailingMean: (lengthS, ageS = 0) =>
+      getMean(lastIndex - ageS - lengthS + 1, lastIndex - ageS),
     getLastIndex: () => lastIndex,
     getHeights: (startIndex, endIndex) =>
-      range(startIndex, endIndex + 1).map((index) => getMean(index, index)),
+      range(Math.max(0, startIndex), Math.min(lastIndex, endIndex) + 1).map((index) =>
+        getMean(index, index),
+      ),
     getTime: (index) => startT + Math.max(0, index - MEDIAN_DELAY_S) * 1000,
   };
 }

@@ -1,134 +1,107 @@
 import type { DetectionSettings } from "../types";
-import { type Breakpoint, findOnset, findStop } from "./breakpoint";
+import { type Breakpoint, findStop } from "./breakpoint";
 import { type HeightSeries, MEDIAN_DELAY_S } from "./heightSeries";
-import type { Direction, Movement } from "./movement";
-import { findSlowAscent } from "./slowAscent";
+import type { Movement } from "./movement";
+import { calculateRate, detectOnset, type Onset } from "./rateTest";
+import { findSlowMovement } from "./slowMovement";
 import type { Thresholds } from "./thresholds";
 
 /** Time from its onset after which a state is shown. */
 const STATE_HOLD_S = 10;
-/** A movement that has stopped for this time before its hold elapses, such as a fall, is not shown. */
+/** A movement that stops this long before its hold elapses, such as a fall, is never shown. */
 const RECENT_RATE_WINDOW_S = 4;
-/** Length of the range that a breakpoint is fitted to, in windows of the test that triggered it. */
-const FIT_WINDOW_COUNT = 2;
+/** Number of rest windows that are searched for the stop. */
+const STOP_WINDOW_COUNT = 2;
 
-interface ActiveMovement {
-  direction: Direction;
-  start: Breakpoint;
+interface ActiveMovement extends Onset {
   /** The furthest smoothed height so far. */
   peak: { index: number; heightM: number };
   isHeld: boolean;
 }
 
-export interface MovementUpdate {
+interface MovementUpdate {
   activeMovement: Movement | null;
   /** True once `activeMovement` has lasted for the state hold. */
   isHeld: boolean;
   completedMovement: Movement | null;
 }
 
-/** Returns a function to call after each append to `series`. */
+interface MovementDetector {
+  /** Call once for each sample, after appending it to the series. */
+  update: (t: number, thresholds: Thresholds) => MovementUpdate;
+  /** Returns where the active movement stopped, if it has and the rate test is yet to show that. */
+  findPendingStop: (thresholds: Thresholds) => Breakpoint | null;
+}
+
 export function createMovementDetector(
   series: HeightSeries,
-  settings: DetectionSettings,
-): (t: number, thresholds: Thresholds) => MovementUpdate {
+  { climbRateMinMps, restWindowS }: DetectionSettings,
+): MovementDetector {
   let restStartIndex = 0;
   let active: ActiveMovement | null = null;
 
-  function getSmoothedHeight(index: number, { smoothingS }: Thresholds): number {
-    return series.getMean(index - smoothingS + 1, index);
+  function startMovement(thresholds: Thresholds): ActiveMovement | null {
+    const onset = detectOnset(series, restStartIndex, thresholds);
+    if (!onset) return null;
+    const peak = {
+      index: series.getLastIndex(),
+      heightM: series.getTrailingMean(thresholds.smoothingS),
+    };
+    return { ...onset, peak, isHeld: false };
   }
 
-  function detectStart(index: number, thresholds: Thresholds): ActiveMovement | null {
-    const { rateWindowS, smoothingS, toleranceM } = thresholds;
-    // The reference is a mean centred one rate window ago, limited to the current rest.
-    const referenceEnd = index - Math.round((smoothingS - 1 + rateWindowS) / 2);
-    const referenceM = series.getMean(
-      Math.max(restStartIndex, referenceEnd - rateWindowS),
-      Math.min(index, Math.max(restStartIndex + smoothingS - 1, referenceEnd)),
+  function hasHoldElapsed(breakpoint: Breakpoint): boolean {
+    return series.getLastIndex() - breakpoint.index + MEDIAN_DELAY_S >= STATE_HOLD_S;
+  }
+
+  function fitStop(
+    { direction, start }: Onset,
+    endIndex: number,
+    { smoothingS }: Thresholds,
+  ): Breakpoint {
+    const startIndex = Math.max(
+      start.index,
+      endIndex - STOP_WINDOW_COUNT * (restWindowS + smoothingS),
     );
-    const heightM = series.getMean(Math.max(restStartIndex, index - smoothingS + 1), index);
-    if (Math.abs(heightM - referenceM) <= toleranceM) return null;
-
-    const direction = heightM > referenceM ? 1 : -1;
-    const fitStartIndex = Math.max(restStartIndex, index - FIT_WINDOW_COUNT * rateWindowS);
-    const start = findOnset(series, fitStartIndex, index, direction);
-    return { direction, start, peak: { index, heightM }, isHeld: false };
+    return findStop(series, { startIndex, endIndex, direction, smoothingS });
   }
 
-  function isAboveMinRate(
-    { direction, start }: ActiveMovement,
-    index: number,
-    minWindowS: number,
-    thresholds: Thresholds,
-  ): boolean {
-    const windowS = Math.max(minWindowS, thresholds.smoothingS);
-    const earlierM =
-      index - windowS > start.index
-        ? getSmoothedHeight(index - windowS, thresholds)
-        : start.heightM;
-    const progressM = direction * (getSmoothedHeight(index, thresholds) - earlierM);
-    return progressM > settings.climbRateMinMps * windowS;
-  }
-
-  function detectStop(
-    movement: ActiveMovement,
-    index: number,
-    thresholds: Thresholds,
-  ): Breakpoint | null {
-    const { direction, start, peak } = movement;
-    const retreatM = direction * (peak.heightM - getSmoothedHeight(index, thresholds));
-    const hasReversed = retreatM > thresholds.toleranceM;
-    if (!hasReversed && isAboveMinRate(movement, index, settings.restWindowS, thresholds))
-      return null;
-
-    const fitEndIndex = hasReversed ? peak.index : index;
-    const fitLengthS = FIT_WINDOW_COUNT * (settings.restWindowS + thresholds.smoothingS);
-    const stop = findStop(
-      series,
-      Math.max(start.index, fitEndIndex - fitLengthS),
-      fitEndIndex,
-      direction,
-    );
-    return hasReversed || hasHoldElapsed(stop, index) ? stop : null;
-  }
-
-  function advance(movement: ActiveMovement, index: number, thresholds: Thresholds): void {
-    const heightM = getSmoothedHeight(index, thresholds);
-    if (movement.direction * (heightM - movement.peak.heightM) >= 0)
-      movement.peak = { index, heightM };
-    movement.isHeld ||=
-      hasHoldElapsed(movement.start, index) &&
-      isAboveMinRate(movement, index, RECENT_RATE_WINDOW_S, thresholds);
-  }
-
-  return (t, thresholds) => {
+  /** Returns the stop once `movement` has reversed, or has rested for the state hold. */
+  function advanceMovement(movement: ActiveMovement, thresholds: Thresholds): Breakpoint | null {
     const index = series.getLastIndex();
-    active ??= detectStart(index, thresholds);
-    if (!active) {
-      const slowAscent = findSlowAscent(series, restStartIndex, thresholds);
-      restStartIndex = slowAscent?.end.index ?? restStartIndex;
-      return { activeMovement: null, isHeld: false, completedMovement: slowAscent };
-    }
+    const heightM = series.getTrailingMean(thresholds.smoothingS);
+    const retreatM = movement.direction * (movement.peak.heightM - heightM);
+    if (retreatM > thresholds.toleranceM) return fitStop(movement, movement.peak.index, thresholds);
+    if (retreatM <= 0) movement.peak = { index, heightM };
 
-    advance(active, index, thresholds);
-    const { direction, start, peak, isHeld } = active;
-    const stop = detectStop(active, index, thresholds);
-    if (!stop) {
+    movement.isHeld ||=
+      hasHoldElapsed(movement.start) &&
+      calculateRate(series, movement, RECENT_RATE_WINDOW_S, thresholds) > climbRateMinMps;
+    if (calculateRate(series, movement, restWindowS, thresholds) > climbRateMinMps) return null;
+    const stop = fitStop(movement, index, thresholds);
+    return hasHoldElapsed(stop) ? stop : null;
+  }
+
+  function enterRest(completedMovement: (Movement & { end: Breakpoint }) | null): MovementUpdate {
+    active = null;
+    restStartIndex = completedMovement?.end.index ?? restStartIndex;
+    return { activeMovement: null, isHeld: false, completedMovement };
+  }
+
+  return {
+    update: (t, thresholds) => {
+      active ??= startMovement(thresholds);
+      if (!active) return enterRest(findSlowMovement(series, restStartIndex, thresholds));
+
+      const stop = advanceMovement(active, thresholds);
+      const { direction, start, peak, isHeld } = active;
+      if (stop) return enterRest({ direction, start, end: stop });
       const activeMovement = { direction, start, end: { t, heightM: peak.heightM } };
       return { activeMovement, isHeld, completedMovement: null };
-    }
-
-    active = null;
-    restStartIndex = stop.index;
-    return {
-      activeMovement: null,
-      isHeld: false,
-      completedMovement: { direction, start, end: stop },
-    };
+    },
+    findPendingStop: (thresholds) => {
+      const stop = active && fitStop(active, series.getLastIndex(), thresholds);
+      return stop?.index === series.getLastIndex() ? null : stop;
+    },
   };
-}
-
-function hasHoldElapsed(onset: Breakpoint, index: number): boolean {
-  return index - onset.index + MEDIAN_DELAY_S >= STATE_HOLD_S;
 }

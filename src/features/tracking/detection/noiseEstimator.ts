@@ -3,8 +3,13 @@ import { bisectLeft } from "d3-array";
 /** Measures sensor noise within seconds of Start. */
 const SHORT_LAG_SAMPLES = 1;
 /** Also measures wind gusts, which last for several samples. */
-const LONG_LAG_SAMPLES = 8;
-const WINDOW_SAMPLES = 300;
+const LONG_LAG_SAMPLES = 12;
+const WINDOW_SAMPLES = 600;
+/** Frequent changes of speed also raise the long-lag estimate, so the short-lag one limits it. */
+const MAX_LONG_TO_SHORT_RATIO = 3;
+/** A sensor with its own filter shows wind at the long lag only. Applies after the warm-up. */
+const FILTERED_WIND_ALLOWANCE_M = 0.4;
+const WARM_UP_SAMPLES = 300;
 /** Median absolute second difference of Gaussian noise with an RMS of 1. */
 const UNIT_NOISE_MEDIAN = 0.6745 * Math.sqrt(6);
 
@@ -18,8 +23,14 @@ type NoiseEstimator = (rawHeightM: number) => number;
 export function createNoiseEstimator(): NoiseEstimator {
   const estimateShortLagNoise = createLagEstimator(SHORT_LAG_SAMPLES);
   const estimateLongLagNoise = createLagEstimator(LONG_LAG_SAMPLES);
-  return (rawHeightM) =>
-    Math.max(estimateShortLagNoise(rawHeightM), estimateLongLagNoise(rawHeightM));
+  let sampleCount = 0;
+
+  return (rawHeightM) => {
+    const shortLagM = estimateShortLagNoise(rawHeightM);
+    const allowanceM = ++sampleCount > WARM_UP_SAMPLES ? FILTERED_WIND_ALLOWANCE_M : 0;
+    const maxLongLagM = MAX_LONG_TO_SHORT_RATIO * shortLagM + allowanceM;
+    return Math.max(shortLagM, Math.min(maxLongLagM, estimateLongLagNoise(rawHeightM)));
+  };
 }
 
 function createLagEstimator(lagSamples: number): NoiseEstimator {

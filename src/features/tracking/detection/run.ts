@@ -8,6 +8,9 @@ export const MIN_RUN_HEIGHT_M = 4;
 const MAX_FALL_M = 8;
 /** A return to within this height of a run's start ends the run. */
 const ORIGIN_TOLERANCE_M = 2.5;
+/** Weather moves the measured height of the ground during a long pitch. */
+const DRIFT_M_PER_HOUR = 5;
+const MAX_DRIFT_M = 3;
 /** Longest hang below `MIN_RUN_HEIGHT_M` on a `single` or `sport` route. */
 const MAX_PROVISIONAL_HANG_S = 420;
 /** Absorbs the rounding of pressure on capture. */
@@ -46,7 +49,9 @@ export function hasMinRunHeight(run: Run): boolean {
 }
 
 export function isAtOrigin(run: Run, point: Point): boolean {
-  return getProgress(run.direction, run.start, point) <= ORIGIN_TOLERANCE_M;
+  const elapsedHours = (point.t - run.start.t) / 3_600_000;
+  const driftM = Math.min(MAX_DRIFT_M, DRIFT_M_PER_HOUR * elapsedHours);
+  return getProgress(run.direction, run.start, point) <= ORIGIN_TOLERANCE_M + driftM;
 }
 
 /** True if a retreat to `point` leaves `run` open. */

@@ -82,14 +82,11 @@ export function createSegmentBuilder(
   function extendTo(end: Point, label: SegmentLabel): void {
     if (end.t <= point.t) return;
     for (let span = spans[spanIndex]; span; span = spans[++spanIndex]) {
-      appendSegment(
-        span.start.t > point.t ? span.start : point,
-        span.end.t < end.t ? span.end : end,
-        label,
-      );
-      if (span.end.t >= end.t || span === spans.at(-1)) break;
+      const start = span.start.t > point.t ? span.start : point;
+      point = span.end.t < end.t ? span.end : end;
+      appendSegment(start, point, label);
+      if (point === end || span === spans.at(-1)) break;
     }
-    point = end;
   }
 
   function getLabel({ direction }: Run, isMoving: boolean): SegmentLabel {

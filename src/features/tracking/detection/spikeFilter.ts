@@ -1,26 +1,25 @@
-/** A gust or a squeezed pocket can outlast the two samples that the sampler's median removes. */
-const MAX_SPIKE_SAMPLES = 4;
+import type { Point } from "./movement";
 
-type SpikeFilter = (heightM: number, jumpM: number) => number;
+/** A gust or a squeezed pocket can outlast the two samples that the sampler's median removes. */
+const MAX_SPIKE_S = 4;
+
+/** Takes each point and returns whether to keep it. */
+type SpikeFilter = (point: Point, jumpM: number) => boolean;
 
 /**
- * Holds the last height after a change that exceeds the previous change by over `jumpM`. A change
- * that outlasts `MAX_SPIKE_SAMPLES`, such as a fall, then passes.
+ * Rejects a point whose height change exceeds that of the previous speed by over `jumpM`. A change
+ * that outlasts `MAX_SPIKE_S`, such as a fall, then passes.
  */
-export function createSpikeFilter(initialHeightM: number): SpikeFilter {
-  let acceptedHeightM = initialHeightM;
-  let previousChangeM = 0;
-  let heldCount = 0;
+export function createSpikeFilter(): SpikeFilter {
+  let accepted: Point = { t: -Infinity, heightM: 0 };
+  let speedMps = 0;
 
-  return (heightM, jumpM) => {
-    const changeM = Math.abs(heightM - acceptedHeightM);
-    if (changeM > previousChangeM + jumpM && heldCount < MAX_SPIKE_SAMPLES) {
-      heldCount++;
-    } else {
-      acceptedHeightM = heightM;
-      previousChangeM = changeM / (heldCount + 1);
-      heldCount = 0;
-    }
-    return acceptedHeightM;
+  return (point, jumpM) => {
+    const elapsedS = Math.max(1, Math.round((point.t - accepted.t) / 1000));
+    const changeM = Math.abs(point.heightM - accepted.heightM);
+    if (changeM > speedMps * elapsedS + jumpM && elapsedS <= MAX_SPIKE_S) return false;
+    accepted = point;
+    speedMps = changeM / elapsedS;
+    return true;
   };
 }

@@ -1,14 +1,14 @@
 import type { DetectionSettings } from "../types";
 
-const SMOOTHING_S_PER_NOISE_M = 16;
-const MAX_SMOOTHING_S = 60;
+const SMOOTHING_S_PER_NOISE_M = 22;
+const MAX_SMOOTHING_S = 45;
 const TREND_S_PER_NOISE_M = 5;
 const MAX_TREND_S = 15;
-const TOLERANCE_PER_NOISE = 4.5;
+const TOLERANCE_PER_NOISE = 4.7;
 /** Smoothing grows with the noise, so the tolerance for a noisy sensor grows only slowly. */
-const NOISY_TOLERANCE_M = 1.6;
-const NOISY_TOLERANCE_PER_NOISE = 0.25;
-const MIN_JUMP_M = 1.5;
+const NOISY_TOLERANCE_M = 1.9;
+const NOISY_TOLERANCE_PER_NOISE = 0.1;
+const MIN_JUMP_M = 1.1;
 const JUMP_PER_NOISE = 2;
 
 export interface Thresholds {
@@ -36,6 +36,10 @@ export function getThresholds(noiseM: number, settings: DetectionSettings): Thre
     trendS: Math.min(MAX_TREND_S, 1 + Math.round(TREND_S_PER_NOISE_M * noiseM)),
     toleranceM,
     rateWindowS: Math.round(toleranceM / settings.climbRateMinMps),
-    jumpM: MIN_JUMP_M + JUMP_PER_NOISE * noiseM,
+    jumpM: getJumpThreshold(noiseM),
   };
+}
+
+export function getJumpThreshold(noiseM: number): number {
+  return MIN_JUMP_M + JUMP_PER_NOISE * noiseM;
 }

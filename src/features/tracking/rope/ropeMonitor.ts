@@ -1,107 +1,120 @@
 import type { Detection } from "../detection/detector";
-import { getNetHeight } from "../detection/movement";
 import type { Run } from "../detection/run";
 import { getGaugedRun, getOpenRun } from "../detection/runState";
-import { calculateRouteDistance } from "../routeDistance";
 import type { RopeGauge, TrackerConfig, TrackingEvent } from "../trackerTypes";
-import { calculateRappelLead, type GaugeState, readGauge } from "./ropeGauge";
-import {
-  isWarningDue,
-  MIN_WARNING_INTERVAL_MS,
-  recordWarning,
-  type WarningHistory,
-} from "./warningSchedule";
-import { findWarning } from "./warningZones";
+import { carryEarlierOrigins, findCaution } from "./caution";
+import { calculateWarningLead, type GaugeState, readGauge } from "./ropeGauge";
+import { findDueWarning, recordWarning, type WarningHistory } from "./warningSchedule";
 
+const MIN_ALERT_INTERVAL_MS = 15_000;
+/** After this time without progress the climber is stopped, and warnings no longer repeat. */
+const QUIET_STOP_MS = 20_000;
 /** Rope out beyond the rope length by this distance turns the gauge off. */
 const GAUGE_OFF_EXCESS_M = 10;
 const GAUGE_RESET_STOP_MS = 60_000;
-/** After a stop of this length, noise and drift no longer trigger a warning. */
-const QUIET_STOP_MS = 25_000;
-const QUIET_TOLERANCE_RATIO = 1;
 
-interface RunRopeState extends GaugeState {
+interface RopeState extends GaugeState {
   warnings: WarningHistory | null;
-  /** Heights descended from each earlier anchor on which the rope may still hang. */
-  carriedHeightsM: number[];
+  /** Heights above this rappel of the earlier origins that have had no caution, highest first. */
+  earlierOriginsM: readonly number[];
 }
 
+const INITIAL_STATE: Readonly<RopeState> = {
+  zeroPoint: null,
+  isMuted: false,
+  isOff: false,
+  warnings: null,
+  earlierOriginsM: [],
+};
+
 interface RopeMonitor {
-  update: (detection: Detection, config: TrackerConfig) => TrackingEvent[];
-  getGauge: (detection: Detection, config: TrackerConfig) => RopeGauge;
+  /** Call once for each sample. */
+  update: (detection: Detection) => TrackingEvent | null;
+  getGauge: (detection: Detection) => RopeGauge;
   setMuted: (detection: Detection, isMuted: boolean) => void;
 }
 
-export function createRopeMonitor(): RopeMonitor {
-  const statesByStartT = new Map<number, RunRopeState>();
-  let idleState = createState();
-  let lastRun: Run | null = null;
+export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
+  // A run that reopens after a long fall or an undone mark continues with its own state.
+  const statesByStartT = new Map<number, RopeState>();
+  let nextRunState = { ...INITIAL_STATE };
+  let lastConfirmedRun: Run | null = null;
   let lastWarningT = -Infinity;
+  let lastCautionT = -Infinity;
 
-  function createState(): RunRopeState {
-    return { zeroPoint: null, isMuted: false, isOff: false, warnings: null, carriedHeightsM: [] };
+  function getState(run: Run | null): RopeState {
+    return (run && statesByStartT.get(run.start.t)) ?? nextRunState;
   }
 
-  function getState(run: Run | null): RunRopeState {
-    if (!run) return idleState;
-    let state = statesByStartT.get(run.start.t);
-    if (!state) {
-      state = idleState;
-      idleState = createState();
-      const previous = lastRun;
-      if (previous?.direction === -1 && run.direction === -1 && !getState(previous).warnings) {
-        state.carriedHeightsM = [...getState(previous).carriedHeightsM, 0].map(
-          (heightM) => heightM + getNetHeight(previous),
-        );
-      }
-      statesByStartT.set(run.start.t, state);
-    }
-    return state;
+  function startRun(run: Run): void {
+    const previous = getState(lastConfirmedRun);
+    const earlierOriginsM =
+      lastConfirmedRun?.direction === -1 && run.direction === -1 && !previous.warnings
+        ? carryEarlierOrigins(previous.earlierOriginsM, lastConfirmedRun, getConfig())
+        : [];
+    statesByStartT.set(run.start.t, { ...nextRunState, earlierOriginsM });
+    nextRunState = { ...INITIAL_STATE };
   }
 
-  function update({ motion, runs, toleranceM }: Detection, config: TrackerConfig): TrackingEvent[] {
+  function issueWarning(
+    state: RopeState,
+    gauge: RopeGauge,
+    t: number,
+    isStopped: boolean,
+  ): TrackingEvent | null {
+    const warning = findDueWarning(gauge, state.warnings, isStopped);
+    if (!warning) return null;
+    state.warnings = recordWarning(state.warnings, warning.limit, gauge.ropeOutM);
+    lastWarningT = t;
+    return { type: "ropeWarning", ...warning };
+  }
+
+  /** Has its own interval, so that a caution never delays a warning. */
+  function issueCaution(
+    state: RopeState,
+    { ropeOutM }: RopeGauge,
+    detection: Detection,
+  ): TrackingEvent | null {
+    const { motion } = detection;
+    const originHeightM = state.earlierOriginsM[0];
+    if (originHeightM === undefined || motion.t - lastCautionT < MIN_ALERT_INTERVAL_MS) return null;
+    const leadM = calculateWarningLead("rappel", detection, getConfig().slopeDeg);
+    const caution = findCaution(originHeightM, { ropeOutM, leadM }, getConfig());
+    if (!caution) return null;
+    state.earlierOriginsM = state.earlierOriginsM.slice(1);
+    lastCautionT = motion.t;
+    return { type: "ropeCaution", remainingM: caution.remainingM };
+  }
+
+  function update(detection: Detection): TrackingEvent | null {
+    const { motion, runs } = detection;
     const run = getGaugedRun(runs);
-    if (!run) return [];
+    if (!run) return null;
+    if (!statesByStartT.has(run.start.t)) startRun(run);
+    lastConfirmedRun = getOpenRun(runs) ?? lastConfirmedRun;
+
     const state = getState(run);
-    lastRun = getOpenRun(runs) ?? lastRun;
     const stopMs = motion.t - run.end.t;
     if (state.isOff) {
-      if (stopMs >= GAUGE_RESET_STOP_MS) Object.assign(state, createState(), { zeroPoint: motion });
-      return [];
+      if (stopMs >= GAUGE_RESET_STOP_MS)
+        statesByStartT.set(run.start.t, { ...INITIAL_STATE, zeroPoint: motion });
+      return null;
     }
-    const { ropeOutM, warning, warningZones } = readGauge(run, motion, state, config);
-    if (ropeOutM > config.ropeLengthM + GAUGE_OFF_EXCESS_M) {
-      state.isOff = true;
-      return [{ type: "ropeGaugeOff" }];
-    }
-    const isStationary =
-      stopMs > QUIET_STOP_MS &&
-      run.direction * (motion.smoothedHeightM - run.end.heightM) <
-        QUIET_TOLERANCE_RATIO * toleranceM;
-    if (state.isMuted || isStationary || motion.t - lastWarningT < MIN_WARNING_INTERVAL_MS)
-      return [];
-    if (warning && isWarningDue(state.warnings, warning.limit, ropeOutM)) {
-      state.warnings = recordWarning(state.warnings, warning.limit, ropeOutM);
-      lastWarningT = motion.t;
-      return [{ type: "ropeWarning", ...warning }];
-    }
-    const carriedM = state.carriedHeightsM[0];
-    const caution =
-      carriedM !== undefined &&
-      findWarning(
-        warningZones,
-        ropeOutM + calculateRouteDistance(carriedM, config.slopeDeg),
-        calculateRappelLead(motion, config.slopeDeg),
-      );
-    if (!caution) return [];
-    state.carriedHeightsM.shift();
-    return [{ type: "ropeCaution", remainingM: caution.remainingM }];
+
+    const gauge = readGauge(detection, state, getConfig());
+    state.isOff = gauge.ropeOutM > getConfig().ropeLengthM + GAUGE_OFF_EXCESS_M;
+    if (state.isOff) return { type: "ropeGaugeOff" };
+    if (state.isMuted || motion.t - lastWarningT < MIN_ALERT_INTERVAL_MS) return null;
+
+    const isStopped = stopMs > QUIET_STOP_MS;
+    if (gauge.warning) return issueWarning(state, gauge, motion.t, isStopped);
+    return isStopped ? null : issueCaution(state, gauge, detection);
   }
 
   return {
     update,
-    getGauge: ({ motion, runs }, config) =>
-      readGauge(getGaugedRun(runs), motion, getState(getGaugedRun(runs)), config),
+    getGauge: (detection) =>
+      readGauge(detection, getState(getGaugedRun(detection.runs)), getConfig()),
     setMuted: ({ runs }, isMuted) => {
       getState(getGaugedRun(runs)).isMuted = isMuted;
     },

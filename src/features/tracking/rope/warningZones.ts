@@ -15,7 +15,7 @@ export function getWarningZones(kind: RunKind, config: TrackerConfig): WarningZo
     : [halfRopeZone];
 }
 
-/** The last zone also warns past its end. `leadM` moves the start of each zone earlier. */
+/** The last zone also warns past its end. `leadM` is rope that is about to run out. */
 export function findWarning(
   zones: readonly WarningZone[],
   ropeOutM: number,
@@ -23,5 +23,8 @@ export function findWarning(
 ): RopeWarning | null {
   const zone = zones.findLast(({ startM }) => ropeOutM + leadM >= startM);
   if (!zone || (ropeOutM > zone.endM && zone !== zones.at(-1))) return null;
-  return { limit: zone.limit, remainingM: roundToCentimetres(Math.max(0, zone.endM - ropeOutM)) };
+  return {
+    limit: zone.limit,
+    remainingM: roundToCentimetres(Math.max(0, zone.endM - ropeOutM - leadM)),
+  };
 }
