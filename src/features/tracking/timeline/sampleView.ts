@@ -14,6 +14,8 @@ export interface SampleView {
   /** Time runs from 0 to `endT`, gaps included. */
   endT: number;
   sampleCount: number;
+  /** The record's samples, with no trim or drift applied. Edits keep this array's identity. */
+  recordedSamples: readonly Sample[];
   /** The three accessors throw a RangeError unless 0 ≤ `index` < `sampleCount`. */
   getSample: (index: number) => Sample;
   getSampleTime: (index: number) => number;
@@ -103,6 +105,7 @@ export function createSampleView(record: ClimbRecord): SampleView {
   return {
     endT: endT - startT,
     sampleCount,
+    recordedSamples: samples,
     getSample,
     getSampleTime,
     getSampleHeight,

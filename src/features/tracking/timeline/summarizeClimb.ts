@@ -8,6 +8,8 @@ import { createHeightProfile } from "./heightProfile";
 
 /** The figures of a whole climb. Stored as JSON in the climb's row. */
 export interface ClimbSummary extends CumulativeFigures {
+  /** Wall-clock time of the trimmed start, in milliseconds since the Unix epoch. */
+  startEpochMs: number;
   /** The highest point of a pitch or rappel, or the lowest (negative) if that is further from 0. */
   heightM: number;
   /** Excludes gaps. */
@@ -23,21 +25,19 @@ export function summarizeClimb(record: ClimbRecord): {
   profile: ProfilePoint[];
 } {
   const timeline = createClimbTimeline(record);
-  return {
-    summary: { ...summarizeSegments(timeline), hasTrack: hasPositionFix(timeline) },
-    profile: createHeightProfile(timeline),
-  };
+  return { summary: createSummary(timeline), profile: createHeightProfile(timeline) };
 }
 
-/** Returns the part of the summary that needs no pass over the samples. */
-export function summarizeSegments(timeline: ClimbTimeline): Omit<ClimbSummary, "hasTrack"> {
+function createSummary(timeline: ClimbTimeline): ClimbSummary {
   const totals = timeline.getTotalsAt(timeline.endT);
   return {
     ...calculateCumulativeFigures(totals, timeline.climb.bodyKg),
+    startEpochMs: timeline.startEpochMs,
     heightM: findExtremeHeight(timeline),
     durationMs: totals.elapsedMs,
     longestPitchM: findLongestDistance(timeline, "pitch"),
     longestRappelM: findLongestDistance(timeline, "rappel"),
+    hasTrack: hasPositionFix(timeline),
   };
 }
 

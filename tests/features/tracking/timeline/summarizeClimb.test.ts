@@ -23,8 +23,15 @@ describe("the summary", () => {
       trimEndT: 1_930_000,
       driftCorrectionM: 2.5,
     });
-    const { heightM, durationMs, longestPitchM, longestRappelM, hasTrack, ...cumulative } =
-      summarizeClimb(record).summary;
+    const {
+      startEpochMs,
+      heightM,
+      durationMs,
+      longestPitchM,
+      longestRappelM,
+      hasTrack,
+      ...cumulative
+    } = summarizeClimb(record).summary;
     const timeline = createClimbTimeline(record);
     expect(timeline.getFiguresAt(timeline.endT)).toMatchObject({
       ...cumulative,
