@@ -1,0 +1,19 @@
+import { Mutex } from "async-mutex";
+
+import type { AndroidRecordingModule } from "../../../modules/recording-service/types";
+import { setInterruptionMode, type AudioFocus } from "./audioFocus";
+
+export function createAndroidAudioFocus(nativeModule: AndroidRecordingModule): AudioFocus {
+  const mutex = new Mutex();
+  return {
+    // Each player has a media session, which would receive the headset button.
+    retainedPlayerCount: 0,
+    acquireFocus: () =>
+      mutex.runExclusive(async () => {
+        // In other modes expo-audio requests focus itself, and plays no tone if that is refused.
+        await setInterruptionMode("mixWithOthers");
+        await nativeModule.requestAudioFocus();
+      }),
+    releaseFocus: () => mutex.runExclusive(() => nativeModule.abandonAudioFocus()),
+  };
+}

@@ -1,0 +1,25 @@
+import { Platform } from "react-native";
+
+import type { AppServices } from "./appServices";
+import { expoClipboard } from "./clipboard/expoClipboard";
+import { createExpoDatabaseDriver } from "./database/expoDatabaseDriver";
+import { expoHaptics } from "./haptics/expoHaptics";
+import { expoKeepAwake } from "./keepAwake/expoKeepAwake";
+import { createExpoLocationSource } from "./location/expoLocationSource";
+import { createAndroidServices, createIosServices } from "./platformServices";
+import { expoRandomSource } from "./random/expoRandomSource";
+import { createExpoTiltSource } from "./tilt/expoTiltSource";
+
+const platformServices =
+  Platform.OS === "android" ? createAndroidServices(Platform.Version) : createIosServices();
+
+export const deviceServices: AppServices = {
+  ...platformServices,
+  clipboard: expoClipboard,
+  databaseDriver: createExpoDatabaseDriver("halfrope.db"),
+  haptics: expoHaptics,
+  keepAwake: expoKeepAwake,
+  locationSource: createExpoLocationSource(),
+  randomSource: expoRandomSource,
+  tiltSource: createExpoTiltSource(platformServices.clock),
+};
