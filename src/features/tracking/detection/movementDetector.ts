@@ -8,8 +8,6 @@ import type { Thresholds } from "./thresholds";
 
 /** Time from its onset after which a state is shown. */
 const STATE_HOLD_S = 10;
-/** A movement that stops this long before its hold elapses, such as a fall, is never shown. */
-const RECENT_RATE_WINDOW_S = 4;
 /** Number of rest windows that are searched for the stop. */
 const STOP_WINDOW_COUNT = 2;
 
@@ -50,10 +48,6 @@ export function createMovementDetector(
     return { ...onset, peak, isHeld: false };
   }
 
-  function hasHoldElapsed(breakpoint: Breakpoint): boolean {
-    return series.getLastIndex() - breakpoint.index + MEDIAN_DELAY_S >= STATE_HOLD_S;
-  }
-
   function fitStop(
     { direction, start }: Onset,
     endIndex: number,
@@ -74,12 +68,14 @@ export function createMovementDetector(
     if (retreatM > thresholds.toleranceM) return fitStop(movement, movement.peak.index, thresholds);
     if (retreatM <= 0) movement.peak = { index, heightM };
 
-    movement.isHeld ||=
-      hasHoldElapsed(movement.start) &&
-      calculateRate(series, movement, RECENT_RATE_WINDOW_S, thresholds) > climbRateMinMps;
+    // A fall passes the rate test for a whole window, but stops before the hold elapses.
+    movement.isHeld ||= spansStateHold(
+      movement.start.index,
+      fitStop(movement, index, thresholds).index,
+    );
     if (calculateRate(series, movement, restWindowS, thresholds) > climbRateMinMps) return null;
     const stop = fitStop(movement, index, thresholds);
-    return hasHoldElapsed(stop) ? stop : null;
+    return spansStateHold(stop.index, index) ? stop : null;
   }
 
   function enterRest(completedMovement: (Movement & { end: Breakpoint }) | null): MovementUpdate {
@@ -104,4 +100,8 @@ export function createMovementDetector(
       return stop?.index === series.getLastIndex() ? null : stop;
     },
   };
+}
+
+function spansStateHold(startIndex: number, endIndex: number): boolean {
+  return endIndex - startIndex + MEDIAN_DELAY_S >= STATE_HOLD_S;
 }

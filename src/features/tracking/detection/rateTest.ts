@@ -23,11 +23,13 @@ export function detectOnset(
   if (endIndex < WARM_UP_S + smoothingS) return null;
 
   // The reference is a mean centred one rate window ago, limited to the current rest.
-  const referenceEndIndex = endIndex - Math.round((smoothingS - 1 + rateWindowS) / 2);
-  const referenceM = series.getMean(
-    Math.max(restStartIndex, referenceEndIndex - rateWindowS),
-    Math.min(endIndex, Math.max(restStartIndex + smoothingS - 1, referenceEndIndex)),
+  const centreIndex = endIndex - Math.floor(smoothingS / 2) - rateWindowS;
+  const referenceStartIndex = Math.max(restStartIndex, centreIndex - Math.floor(rateWindowS / 2));
+  const referenceEndIndex = Math.max(
+    referenceStartIndex + smoothingS - 1,
+    2 * centreIndex - referenceStartIndex,
   );
+  const referenceM = series.getMean(referenceStartIndex, Math.min(endIndex, referenceEndIndex));
   const heightM = series.getMean(Math.max(restStartIndex, endIndex - smoothingS + 1), endIndex);
   if (Math.abs(heightM - referenceM) <= toleranceM) return null;
 
