@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Sheet } from "@/components/ui/Sheet";
+import type { ClimbRecord } from "@/features/tracking/types";
+
+import { useFileExport } from "../hooks/useFileExport";
+import { useHasTrack } from "../hooks/useHasTrack";
+import { ExportStatus } from "./ExportStatus";
+import { PrivacySwitches } from "./PrivacySwitches";
+
+interface ShareSheetProps {
+  record: ClimbRecord;
+  onClose: () => void;
+}
+
+export function ShareSheet({ record, onClose }: ShareSheetProps): ReactNode {
+  const fileExport = useFileExport(record);
+  const hasTrack = useHasTrack(record);
+  const footer = (
+    <>
+      <ExportStatus fileExport={fileExport} />
+      <Button
+        label="Send as a file"
+        icon="share"
+        isBusy={fileExport.isPending}
+        onPress={() => fileExport.exportFile("climb.json")}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title="Share"
+      description="Your partner gets the log, your notes and the replay."
+      footer={footer}
+      onClose={onClose}
+    >
+      <PrivacySwitches climb={record.climb} hasTrack={hasTrack} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+import { useDatabase } from "@/db/DatabaseContext";
+import { climbQueryKeys } from "@/features/climbs/queryKeys";
+import { insertClimbRecord } from "@/features/climbs/repositories/climbRepository";
+import { useSettings } from "@/features/settings/hooks/useSettings";
+import type { ClimbRecord } from "@/features/tracking/types";
+import { useServices } from "@/services/ServicesContext";
+
+import { useProgressMutation, type ProgressMutation } from "./useProgressMutation";
+
+/** Stores a partner's climb again as the user's own, with their body weight. Returns the new id. */
+export function useCopySave(): ProgressMutation<string, ClimbRecord> {
+  const database = useDatabase();
+  const queryClient = useQueryClient();
+  const { randomSource } = useServices();
+  const { bodyKg } = useSettings();
+  return useProgressMutation(
+    async (record: ClimbRecord, onProgress) => {
+      const id = randomSource.createUuid();
+      const climb = { ...record.climb, id, bodyKg, revision: 1, sharedFrom: false };
+      await database.runTransaction((transaction) =>
+        insertClimbRecord(transaction, { ...record, climb }, onProgress),
+      );
+      return id;
+    },
+    { onSuccess: () => queryClient.invalidateQueries({ queryKey: climbQueryKeys.overviews }) },
+  );
+}
