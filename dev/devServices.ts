@@ -1,8 +1,12 @@
+import { Platform } from "react-native";
+
 import type { AppServices } from "@/services/appServices";
 import { expoClipboard } from "@/services/clipboard/expoClipboard";
 import { createExpoDatabaseDriver } from "@/services/database/expoDatabaseDriver";
+import { expoFileTransfer } from "@/services/fileTransfer/expoFileTransfer";
 import { expoRandomSource } from "@/services/random/expoRandomSource";
 
+import { createBrowserFileTransfer } from "./fakes/browserFileTransfer";
 import { createFakeClock } from "./fakes/fakeClock";
 import { createFakeDevice } from "./fakes/fakeDevice";
 
@@ -10,5 +14,6 @@ export const devServices = {
   ...createFakeDevice(createFakeClock(Date.now(), -new Date().getTimezoneOffset())),
   clipboard: expoClipboard,
   databaseDriver: createExpoDatabaseDriver("halfrope-dev.db"),
+  fileTransfer: Platform.OS === "web" ? createBrowserFileTransfer() : expoFileTransfer,
   randomSource: expoRandomSource,
 } satisfies AppServices;

@@ -2,6 +2,7 @@ import type { AudioOutput } from "./audio/audioOutput";
 import type { Clipboard } from "./clipboard/clipboard";
 import type { Clock } from "./clock/clock";
 import type { DatabaseDriver } from "./database/databaseDriver";
+import type { FileTransfer } from "./fileTransfer/fileTransfer";
 import type { Haptics } from "./haptics/haptics";
 import type { KeepAwake } from "./keepAwake/keepAwake";
 import type { LocationSource } from "./location/locationSource";
@@ -17,6 +18,7 @@ export interface AppServices {
   clipboard: Clipboard;
   clock: Clock;
   databaseDriver: DatabaseDriver;
+  fileTransfer: FileTransfer;
   haptics: Haptics;
   keepAwake: KeepAwake;
   locationSource: LocationSource;

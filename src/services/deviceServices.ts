@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import type { AppServices } from "./appServices";
 import { expoClipboard } from "./clipboard/expoClipboard";
 import { createExpoDatabaseDriver } from "./database/expoDatabaseDriver";
+import { expoFileTransfer } from "./fileTransfer/expoFileTransfer";
 import { expoHaptics } from "./haptics/expoHaptics";
 import { expoKeepAwake } from "./keepAwake/expoKeepAwake";
 import { createExpoLocationSource } from "./location/expoLocationSource";
@@ -17,6 +18,7 @@ export const deviceServices: AppServices = {
   ...platformServices,
   clipboard: expoClipboard,
   databaseDriver: createExpoDatabaseDriver("halfrope.db"),
+  fileTransfer: expoFileTransfer,
   haptics: expoHaptics,
   keepAwake: expoKeepAwake,
   locationSource: createExpoLocationSource(),

@@ -2,6 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 
 import { createFakeClock } from "@dev/fakes/fakeClock";
 import { createFakeDevice } from "@dev/fakes/fakeDevice";
+import { createFakeFileTransfer } from "@dev/fakes/fakeFileTransfer";
 import { createNodeDatabaseDriver } from "@dev/fakes/nodeDatabaseDriver";
 
 /** Returns one phone's services. Its local time is Sunday 10 January 2027, 08:14, at UTC+1. */
@@ -9,6 +10,7 @@ export function createTestServices(overrides = {}) {
   return {
     ...createFakeDevice(createFakeClock(Date.parse("2027-01-10T07:14:00Z"), 60)),
     databaseDriver: createNodeDatabaseDriver(),
+    fileTransfer: createFakeFileTransfer(),
     randomSource: {
       createUuid: () => randomUUID(),
       getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
