@@ -19,14 +19,17 @@ import type { StackParamList } from "./types";
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+/** From iOS 26, swipe back starts anywhere by default, where it competes with a drag on a chart. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function StackNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="SlopeTool" component={SlopeToolScreen} />
-      <Stack.Screen name="ClimbDetail" component={ClimbDetailScreen} />
-      <Stack.Screen name="Replay" component={ReplayScreen} />
-      <Stack.Screen name="EditClimb" component={EditClimbScreen} />
+      <Stack.Screen name="ClimbDetail" component={ClimbDetailScreen} options={EDGE_SWIPE_OPTIONS} />
+      <Stack.Screen name="Replay" component={ReplayScreen} options={EDGE_SWIPE_OPTIONS} />
+      <Stack.Screen name="EditClimb" component={EditClimbScreen} options={EDGE_SWIPE_OPTIONS} />
       <Stack.Screen name="Logbook" component={LogbookScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
       <Stack.Screen name="VoiceContent" component={VoiceContentScreen} />
