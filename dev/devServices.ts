@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 
+import { TrackPlot } from "@/features/map/components/TrackPlot";
 import type { AppServices } from "@/services/appServices";
 import { expoClipboard } from "@/services/clipboard/expoClipboard";
 import { createExpoDatabaseDriver } from "@/services/database/expoDatabaseDriver";
@@ -16,4 +17,5 @@ export const devServices = {
   databaseDriver: createExpoDatabaseDriver("halfrope-dev.db"),
   fileTransfer: Platform.OS === "web" ? createBrowserFileTransfer() : expoFileTransfer,
   randomSource: expoRandomSource,
+  TrackMap: TrackPlot,
 } satisfies AppServices;

@@ -6,6 +6,7 @@ import type { FileTransfer } from "./fileTransfer/fileTransfer";
 import type { Haptics } from "./haptics/haptics";
 import type { KeepAwake } from "./keepAwake/keepAwake";
 import type { LocationSource } from "./location/locationSource";
+import type { TrackMap } from "./map/trackMap";
 import type { PressureSource } from "./pressure/pressureSource";
 import type { RandomSource } from "./random/randomSource";
 import type { RecordingService } from "./recordingService/recordingService";
@@ -26,5 +27,6 @@ export interface AppServices {
   randomSource: RandomSource;
   recordingService: RecordingService;
   tiltSource: TiltSource;
+  TrackMap: TrackMap;
   triggerSource: TriggerSource;
 }

@@ -1,5 +1,7 @@
 import { Platform } from "react-native";
 
+import { TrackPlot } from "@/features/map/components/TrackPlot";
+
 import type { AppServices } from "./appServices";
 import { expoClipboard } from "./clipboard/expoClipboard";
 import { createExpoDatabaseDriver } from "./database/expoDatabaseDriver";

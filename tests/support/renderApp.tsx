@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
+import { TrackPlot } from "@/features/map/components/TrackPlot";
 
 import { openTestDatabase } from "./testDatabase";
 import { createTestServices } from "./testServices";
@@ -17,7 +18,7 @@ export async function renderApp({
   settings = {},
 } = {}) {
   const database = await openTestDatabase({ driver: services.databaseDriver, records, settings });
-  await render(<App services={services} />);
+  await render(<App services={{ TrackMap: TrackPlot, ...services }} />);
   await screen.findByRole("tab", { name: "Live", includeHiddenElements: true });
   await flushUpdates();
   return { services, database };
