@@ -1,8 +1,58 @@
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { Screen } from "@/components/common/Screen";
-import { TabHeader } from "@/components/common/TabHeader";
+import { StackHeader } from "@/components/common/StackHeader";
+import { StateBadge } from "@/components/common/StateBadge";
+import { Text } from "@/components/ui/Text";
+import { ClimbRecordGate } from "@/features/climbs/components/ClimbRecordGate";
+import { ClimbMap } from "@/features/map/components/ClimbMap";
+import { FigureRow } from "@/features/recording/components/figures/FigureRow";
+import { HeightFigure } from "@/features/recording/components/figures/HeightFigure";
+import { formatProgressCaption } from "@/features/recording/components/figures/progressCaption";
+import { TotalsTable } from "@/features/recording/components/figures/TotalsTable";
+import { PlaybackControls } from "@/features/replay/components/PlaybackControls";
+import { ReplayChart } from "@/features/replay/components/ReplayChart";
+import { usePlayback } from "@/features/replay/hooks/usePlayback";
+import { useSettings } from "@/features/settings/hooks/useSettings";
+import { createClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
+import type { ClimbRecord } from "@/features/tracking/types";
+import type { StackScreenProps } from "@/navigation/types";
 
-export function ReplayScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Replay" />}>{null}</Screen>;
+export function ReplayScreen({ route }: StackScreenProps<"Replay">): ReactNode {
+  return (
+    <ClimbRecordGate climbId={route.params.climbId} header={<StackHeader title="Replay" />}>
+      {(record) => <ClimbReplay record={record} />}
+    </ClimbRecordGate>
+  );
+}
+
+function ClimbReplay({ record }: { record: ClimbRecord }): ReactNode {
+  const { units } = useSettings();
+  const timeline = useMemo(() => createClimbTimeline(record), [record]);
+  const playback = usePlayback(timeline);
+  const figures = timeline.getFiguresAt(playback.t);
+  const totalPitchCount = timeline.getTotalsAt(timeline.endT).pitch.count;
+
+  return (
+    <Screen
+      header={<StackHeader title={record.climb.name} />}
+      footer={<PlaybackControls playback={playback} endT={timeline.endT} />}
+    >
+      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
+        <HeightFigure heightM={figures.heightM} units={units} />
+        <View className="items-end gap-2 pb-2.5">
+          <Text variant="label">{formatProgressCaption(figures, totalPitchCount)}</Text>
+          <StateBadge
+            state={figures.state}
+            durationMs={figures.state === "idle" ? undefined : figures.stateDurationMs}
+          />
+        </View>
+      </View>
+      <FigureRow figures={figures} units={units} />
+      <ReplayChart timeline={timeline} playback={playback} />
+      <ClimbMap timeline={timeline} markerT={playback.t} className="h-44" />
+      <TotalsTable figures={figures} units={units} />
+    </Screen>
+  );
 }

@@ -1,0 +1,64 @@
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+
+import { PLAYBACK_RATES, type Playback } from "../playback";
+import { Scrubber } from "./Scrubber";
+
+const RATE_OPTIONS = PLAYBACK_RATES.map((rate) => ({ value: rate, label: `${rate}×` }));
+
+interface PlaybackControlsProps {
+  playback: Playback;
+  endT: number;
+}
+
+export function PlaybackControls({ playback, endT }: PlaybackControlsProps): ReactNode {
+  const { t, ...buttonProps } = playback;
+  return (
+    <View className="-mt-2 gap-2">
+      <Scrubber playback={playback} endT={endT} />
+      <PlaybackButtons {...buttonProps} isAtStart={t === 0} isAtEnd={t === endT} />
+    </View>
+  );
+}
+
+const PlaybackButtons = memo(function PlaybackButtons({
+  isAtStart,
+  isAtEnd,
+  isPlaying,
+  rate,
+  play,
+  pause,
+  setRate,
+  skipToPrevious,
+  skipToNext,
+}: Omit<Playback, "t"> & { isAtStart: boolean; isAtEnd: boolean }): ReactNode {
+  return (
+    <View className="-ml-3 flex-row items-center gap-1">
+      <IconButton
+        icon="skip-back"
+        label="Previous pitch"
+        disabled={isAtStart}
+        onPress={skipToPrevious}
+      />
+      <IconButton
+        icon={isPlaying ? "pause" : "play"}
+        label={isPlaying ? "Pause" : "Play"}
+        color="inverse"
+        className="size-14 bg-accent"
+        disabled={isAtStart && isAtEnd}
+        onPress={isPlaying ? pause : play}
+      />
+      <IconButton icon="skip-forward" label="Next pitch" disabled={isAtEnd} onPress={skipToNext} />
+      <SegmentedControl
+        label="Replay speed"
+        options={RATE_OPTIONS}
+        value={rate}
+        onChange={setRate}
+        className="flex-1"
+      />
+    </View>
+  );
+});
