@@ -9,6 +9,7 @@ import { expoFileTransfer } from "./fileTransfer/expoFileTransfer";
 import { expoHaptics } from "./haptics/expoHaptics";
 import { expoKeepAwake } from "./keepAwake/expoKeepAwake";
 import { createExpoLocationSource } from "./location/expoLocationSource";
+import { isNativeMapAvailable, NativeTrackMap } from "./map/NativeTrackMap";
 import { createAndroidServices, createIosServices } from "./platformServices";
 import { expoRandomSource } from "./random/expoRandomSource";
 import { createExpoTiltSource } from "./tilt/expoTiltSource";
@@ -26,4 +27,5 @@ export const deviceServices: AppServices = {
   locationSource: createExpoLocationSource(),
   randomSource: expoRandomSource,
   tiltSource: createExpoTiltSource(platformServices.clock),
+  TrackMap: isNativeMapAvailable() ? NativeTrackMap : TrackPlot,
 };
