@@ -65,3 +65,8 @@ describe("a drift correction", () => {
     expect(trimmed.climb.driftCorrectionM).toBe(-3);
   });
 });
+
+test("a wider trim extrapolates a drift correction to at most 5,000 m", () => {
+  const corrected = correctDrift(trimClimb(record, { startT: 0, endT: 1000 }), 5);
+  expect(removeTrim(corrected).climb.driftCorrectionM).toBe(5000);
+});

@@ -2,9 +2,13 @@ import { calculateOverlap, type TimeSpan } from "@/features/tracking/figures/log
 import { roundToCentimetres } from "@/features/tracking/rounding";
 import { createSampleView, getRecordedEndTime } from "@/features/tracking/timeline/sampleView";
 import type { Climb, ClimbRecord, Segment } from "@/features/tracking/types";
+import { clamp } from "@/lib/clamp";
 
 /** The shortest trimmed climb, and the shortest segment that the editor creates. */
 export const MIN_SPAN_MS = 1000;
+
+/** Keeps a correction that a wider trim extrapolates within what a climb package accepts. */
+const MAX_DRIFT_CORRECTION_M = 5000;
 
 /** Returns `record` itself if `changes` alter no value. */
 export function updateClimb(record: ClimbRecord, changes: Partial<Climb>): ClimbRecord {
@@ -34,7 +38,7 @@ export function trimClimb(record: ClimbRecord, span: TimeSpan): ClimbRecord {
   });
   const durationRatio =
     createSampleView(trimmed).endT / (createSampleView(record).endT || Infinity);
-  return updateClimb(trimmed, { driftCorrectionM: record.climb.driftCorrectionM * durationRatio });
+  return setDriftCorrection(trimmed, record.climb.driftCorrectionM * durationRatio);
 }
 
 export function removeTrim(record: ClimbRecord): ClimbRecord {
@@ -56,8 +60,13 @@ export function setSpanSlope(
   return { ...record, segments };
 }
 
+function setDriftCorrection(record: ClimbRecord, correctionM: number): ClimbRecord {
+  const driftCorrectionM = clamp(correctionM, -MAX_DRIFT_CORRECTION_M, MAX_DRIFT_CORRECTION_M);
+  return updateClimb(record, { driftCorrectionM });
+}
+
 export function removeDriftCorrection(record: ClimbRecord): ClimbRecord {
-  return updateClimb(record, { driftCorrectionM: 0 });
+  return setDriftCorrection(record, 0);
 }
 
 /** Returns the uncorrected height of the trimmed end above the trimmed start. */
@@ -68,6 +77,5 @@ export function getMeasuredEndHeight(record: ClimbRecord): number {
 
 /** Sets the drift correction that puts the trimmed end `endHeightM` above the trimmed start. */
 export function correctDrift(record: ClimbRecord, endHeightM: number): ClimbRecord {
-  const driftCorrectionM = roundToCentimetres(endHeightM - getMeasuredEndHeight(record));
-  return updateClimb(record, { driftCorrectionM });
+  return setDriftCorrection(record, roundToCentimetres(endHeightM - getMeasuredEndHeight(record)));
 }

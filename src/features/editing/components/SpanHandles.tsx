@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import type { ChartLayout } from "@/features/chart/chartLayout";
+import type { TimeSpan } from "@/features/tracking/figures/logEntries";
+import { clamp } from "@/lib/clamp";
+
+import { SPAN_EDGES, type AdjustableSpan } from "../timeRanges";
+import { EdgeHandle } from "./EdgeHandle";
+
+interface SpanHandlesProps extends AdjustableSpan {
+  layout: ChartLayout;
+  /** Receives the span at the end of a drag, after the last `onChange`. */
+  onCommit: (span: TimeSpan) => void;
+}
+
+/** A chart overlay that frames `span`, dims the rest and has a handle on each movable edge. */
+export function SpanHandles(props: SpanHandlesProps): ReactNode {
+  const { span, ranges, layout } = props;
+  const { plot, toX, visibleSpan } = layout;
+  const toPlotX = (t: number): number => clamp(toX(t) - plot.left, 0, plot.width);
+  const edges = SPAN_EDGES.filter(
+    (edge) =>
+      ranges[edge].startT < ranges[edge].endT &&
+      span[edge] >= visibleSpan.startT &&
+      span[edge] <= visibleSpan.endT,
+  );
+  return (
+    <>
+      <View className="absolute flex-row" style={{ ...plot, pointerEvents: "none" }}>
+        <View className="bg-panel/70" style={{ width: toPlotX(span.startT) }} />
+        <View className="flex-1 rounded-md border-2 border-foreground" />
+        <View className="bg-panel/70" style={{ width: plot.width - toPlotX(span.endT) }} />
+      </View>
+      {edges.map((edge) => (
+        <EdgeHandle key={edge} edge={edge} {...props} />
+      ))}
+    </>
+  );
+}

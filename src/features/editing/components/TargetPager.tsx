@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { useSettings } from "@/features/settings/hooks/useSettings";
+
+import { formatTargetDetails, formatTargetTitle } from "../editLabels";
+import type { SelectionProps } from "./props";
+
+export function TargetPager({ editor, selection }: SelectionProps): ReactNode {
+  const { units } = useSettings();
+  const { target, previous, next } = selection;
+  const noun = target.level === "entry" ? "log entry" : "segment";
+  return (
+    <View className="-mx-2 flex-row items-center">
+      <IconButton
+        icon="chevron-left"
+        label={`Previous ${noun}`}
+        color="secondary"
+        disabled={!previous}
+        onPress={() => previous && editor.selectTime(previous.startT)}
+      />
+      <View className="flex-1 gap-0.5" aria-live="polite">
+        <Text role="heading" variant="heading" className="text-center">
+          {formatTargetTitle(target)}
+        </Text>
+        <Text variant="detail" color="muted" className="text-center">
+          {formatTargetDetails(target, editor.timeline, units)}
+        </Text>
+      </View>
+      <IconButton
+        icon="chevron-right"
+        label={`Next ${noun}`}
+        color="secondary"
+        disabled={!next}
+        onPress={() => next && editor.selectTime(next.startT)}
+      />
+    </View>
+  );
+}
