@@ -1,4 +1,5 @@
 export const settingsQueryKeys = {
   settings: ["settings"],
   routePresets: ["routePresets"],
+  accessibilityService: ["accessibilityService"],
 } as const;

@@ -39,3 +39,6 @@ export interface RoutePreset extends Pick<
 > {
   id: number;
 }
+
+/** Has no `id` until it is saved. */
+export type RoutePresetDraft = Omit<RoutePreset, "id"> & { id?: number };
