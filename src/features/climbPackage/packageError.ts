@@ -36,10 +36,10 @@ export function describePackageError({ code, path }: PackageError): string {
     empty: "It's empty. Ask for it to be sent again.",
     invalidGzip: "It was damaged on the way. Try again.",
     invalidEncoding: "It isn't a Halfrope climb, or it wasn't saved as UTF-8 text.",
-    invalidJson: "It isn't a Halfrope climb, or part of it is missing.",
+    invalidJson: "It isn't valid JSON. It may be incomplete, or another kind of file.",
     notAPackage: "It isn't a Halfrope climb. Look for a file that ends in .climb.json.",
     newerVersion: "It was made with a newer version of Halfrope. Update the app to open it.",
-    invalidValue: `A value is missing or out of range: ${path}.`,
+    invalidValue: `A value is missing, mistyped or out of range: ${path}.`,
     unorderedSamples: `Its samples are out of order: ${path}.`,
     overlappingSegments: `Two parts of its log overlap: ${path}.`,
   };

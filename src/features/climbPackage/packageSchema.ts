@@ -23,6 +23,14 @@ const durationSecondsSchema = z.number().min(0).max(86_400);
 const shortTextSchema = z.string().max(200);
 const noteSchema = z.string().max(20_000);
 
+/** Converts RFC 3339 in the years 1900 to 2999 to UTC. RFC 3339 allows a space for the `T`. */
+const dateTimeSchema = z
+  .string()
+  .regex(/^(19|2)/)
+  .transform((text) => text.replace(" ", "T"))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => new Date(text).toISOString());
+
 // Unlike `z.array`, these two take constant time because they don't visit the elements.
 const arraySchema = z.custom<unknown[]>(Array.isArray, { abort: true });
 const boundedArraySchema = arraySchema.refine(({ length }) => length <= MAX_LIST_LENGTH);
@@ -46,10 +54,7 @@ export const climbSchema = z
   .object({
     id: z.guid().toLowerCase(),
     name: shortTextSchema,
-    createdAt: z.iso
-      .datetime({ offset: true })
-      .regex(/^(19|2)/)
-      .transform((text) => new Date(text).toISOString()),
+    createdAt: dateTimeSchema,
     utcOffsetMin: z.int().min(-1080).max(1080),
     routeType: z.enum(ROUTE_TYPES),
     slopeDeg: slopeSchema,
@@ -102,7 +107,10 @@ export const sampleSchema = z
   })
   .refine(({ lat, lon }) => (lat === null) === (lon === null), { path: ["lon"] });
 
-export const versionSchema = z.object({ formatVersion: z.int().min(1) });
+/** Tells a package of any version from other JSON. */
+export const headerSchema = z.object({ formatVersion: z.unknown().nonoptional() });
+
+export const formatVersionSchema = z.int().min(1);
 
 /** Leaves the rows of `segments` and `samples` to be validated in slices. */
 export const envelopeSchema = z.object({

@@ -6,9 +6,10 @@ import { PackageError } from "./packageError";
 import {
   envelopeSchema,
   FORMAT_VERSION,
+  formatVersionSchema,
+  headerSchema,
   sampleSchema,
   segmentSchema,
-  versionSchema,
 } from "./packageSchema";
 import { processInSlices, type ProgressListener } from "./slices";
 
@@ -19,9 +20,10 @@ export async function validatePackage(
   document: unknown,
   onProgress: ProgressListener,
 ): Promise<ClimbRecord> {
-  const version = versionSchema.safeParse(document);
-  if (!version.success) throw new PackageError("notAPackage");
-  if (version.data.formatVersion > FORMAT_VERSION) throw new PackageError("newerVersion");
+  const { data: header } = headerSchema.safeParse(document);
+  if (!header) throw new PackageError("notAPackage");
+  const formatVersion = parseValue(formatVersionSchema, header.formatVersion, ["formatVersion"]);
+  if (formatVersion > FORMAT_VERSION) throw new PackageError("newerVersion");
 
   const envelope = parseValue(envelopeSchema, document, []);
   const segments = await parseRows(segmentSchema, envelope.segments, "segments");

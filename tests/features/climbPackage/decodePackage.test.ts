@@ -41,6 +41,7 @@ test.each([
   ["unknown fields", transformObjects((value) => ({ ...value, editedBy: "Sam" }))],
   ["a cloud id", buildFixtureText("climb.cloudId", "7b0c5e1a-3f42-4d8b-9a67-2c1e8f5d4b90")],
   ["an uppercase id", buildFixtureText("climb.id", "7B0C5E1A-3F42-4D8B-9A67-2C1E8F5D4B90")],
+  ["a space in the start time", buildFixtureText("climb.createdAt", "2026-06-13 06:30:00Z")],
   ["a local start time", buildFixtureText("climb.createdAt", "2026-06-13T08:30:00+02:00")],
 ])("a file with %s decodes like the original", async (_name, text) => {
   expect(await decodeText(text)).toEqual(buildFixtureRecord());
@@ -67,6 +68,7 @@ test.each([
 });
 
 test.each([
+  ["formatVersion", "1"],
   ["climb.id", "../other"],
   ["climb.name", undefined],
   ["climb.createdAt", "2026-02-30T06:30:00Z"],
