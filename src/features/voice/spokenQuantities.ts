@@ -2,6 +2,9 @@ import { roundToDecimals } from "@/features/tracking/rounding";
 import { splitIntoHoursAndMinutes } from "@/lib/formatDuration";
 import { convertFromMetric, convertLength, SPEED_UNITS, type UnitSystem } from "@/lib/units";
 
+/** A longer duration is spoken in minutes. */
+const MAX_SPOKEN_SECONDS = 55;
+
 const LENGTH_NOUNS: Record<UnitSystem, [singular: string, plural: string]> = {
   metric: ["metre", "metres"],
   imperial: ["foot", "feet"],
@@ -39,7 +42,7 @@ export function formatSpokenSpeed(speedMps: number, units: UnitSystem): string {
 /** Formats as `45 seconds`, `16 minutes`, `2 hours` or `1 hour 43 minutes`. */
 export function formatSpokenDuration(durationMs: number): string {
   const totalSeconds = Math.round(durationMs / 1000);
-  if (totalSeconds < 60) return formatSpokenCount(totalSeconds, "second");
+  if (totalSeconds <= MAX_SPOKEN_SECONDS) return formatSpokenCount(totalSeconds, "second");
   const { hours, minutes } = splitIntoHoursAndMinutes(durationMs);
   const hoursText = hours > 0 ? formatSpokenCount(hours, "hour") : "";
   const minutesText = minutes > 0 ? formatSpokenCount(minutes, "minute") : "";

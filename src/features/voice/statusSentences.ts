@@ -4,10 +4,10 @@ import type { RemainingEstimate } from "@/features/tracking/figures/estimates";
 import type { FinishForecast } from "@/features/tracking/figures/sunset";
 import type { RopeGauge } from "@/features/tracking/trackerTypes";
 import type { Climb } from "@/features/tracking/types";
-import { DATE_PATTERNS, formatLocalDate } from "@/lib/formatDate";
 import { STATE_LABELS } from "@/lib/labels";
 import type { UnitSystem } from "@/lib/units";
 
+import { formatForecastTimes } from "./forecastTimes";
 import {
   formatSpokenCount,
   formatSpokenDuration,
@@ -67,13 +67,11 @@ function describeEstimate(
 }
 
 function describeForecast({ forecast, climb }: StatusReport): string[] {
-  const [finish, sunset] = [forecast.finishEpochMs, forecast.sunsetEpochMs].map(
-    (epochMs) => epochMs && formatLocalDate(epochMs, climb.utcOffsetMin, DATE_PATTERNS.time),
-  );
-  if (forecast.isAfterSunset) return [`Down by about ${finish}, after sunset at ${sunset}`];
+  const { finishTime, sunsetTime } = formatForecastTimes(forecast, climb.utcOffsetMin);
+  if (forecast.isAfterSunset) return [`Down by about ${finishTime}, after sunset at ${sunsetTime}`];
   return [
-    ...(finish ? [`Down by about ${finish}`] : []),
-    ...(sunset ? [`Sunset at ${sunset}`] : []),
+    ...(finishTime ? [`Down by about ${finishTime}`] : []),
+    ...(sunsetTime ? [`Sunset at ${sunsetTime}`] : []),
   ];
 }
 

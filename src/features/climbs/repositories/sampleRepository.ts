@@ -24,30 +24,34 @@ export async function insertSamples(
   }
 }
 
-// `values` skips Drizzle's generic row mapping, which costs more than the query itself.
-function selectSampleRows(
+export async function listSamplesAfter(
   transaction: Transaction,
   climbId: string,
   afterT: number,
-): Promise<SampleRow[]> {
+  limit: number,
+): Promise<Sample[]> {
   const { t, pressureHpa, heightM, lat, lon, gpsAccM } = samplesTable;
-  return transaction
+  // `values` skips Drizzle's generic row mapping, which costs more than the query itself.
+  const rows = (await transaction
     .select({ t, pressureHpa, heightM, lat, lon, gpsAccM })
     .from(samplesTable)
     .where(and(eq(samplesTable.climbId, climbId), gt(t, afterT)))
     .orderBy(t)
-    .limit(BATCH_SIZE)
-    .values() as Promise<SampleRow[]>;
+    .limit(limit)
+    .values()) as SampleRow[];
+  return rows.map(convertRowToSample);
+}
+
+function convertRowToSample([t, pressureHpa, heightM, lat, lon, gpsAccM]: SampleRow): Sample {
+  return { t, pressureHpa, heightM, lat, lon, gpsAccM };
 }
 
 export async function listSamples(transaction: Transaction, climbId: string): Promise<Sample[]> {
   const samples: Sample[] = [];
-  let rows: SampleRow[];
+  let batch: Sample[];
   do {
-    rows = await selectSampleRows(transaction, climbId, samples.at(-1)?.t ?? -1);
-    for (const [t, pressureHpa, heightM, lat, lon, gpsAccM] of rows) {
-      samples.push({ t, pressureHpa, heightM, lat, lon, gpsAccM });
-    }
-  } while (rows.length === BATCH_SIZE);
+    batch = await listSamplesAfter(transaction, climbId, samples.at(-1)?.t ?? -1, BATCH_SIZE);
+    samples.push(...batch);
+  } while (batch.length === BATCH_SIZE);
   return samples;
 }

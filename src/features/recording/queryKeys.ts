@@ -1,0 +1,4 @@
+export const recordingQueryKeys = {
+  barometerAvailability: ["recording", "barometerAvailability"],
+  volume: ["recording", "volume"],
+} as const;
