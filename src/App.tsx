@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ToastHost } from "./components/common/ToastHost";
+import { RecordingProvider } from "./features/recording/RecordingProvider";
 import { AnnouncerProvider } from "./features/voice/AnnouncerProvider";
 import { createAppQueryClient } from "./lib/queryClient";
 import { colors } from "./lib/theme";
@@ -30,9 +31,11 @@ export function App({ services, children }: AppProps): ReactNode {
           <QueryClientProvider client={queryClient}>
             <StartupGate>
               <AnnouncerProvider>
-                <RenderErrorBoundary>
-                  <NavigationRoot />
-                </RenderErrorBoundary>
+                <RecordingProvider>
+                  <RenderErrorBoundary>
+                    <NavigationRoot />
+                  </RenderErrorBoundary>
+                </RecordingProvider>
               </AnnouncerProvider>
               {children}
             </StartupGate>

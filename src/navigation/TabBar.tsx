@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { RecordingBar } from "@/features/recording/components/RecordingBar";
 
 import type { TabParamList } from "./types";
 
@@ -17,6 +18,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const selectedName = state.routes[state.index]?.name;
   return (
     <View className="border-t border-border bg-bar" style={{ paddingBottom: insets.bottom }}>
+      {selectedName !== "Live" && <RecordingBar onPress={() => navigation.navigate("Live")} />}
       <View role="tablist" className="flex-row">
         {TABS.map(({ name, icon }) => {
           const color = name === selectedName ? "accent" : "muted";

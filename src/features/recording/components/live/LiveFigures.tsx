@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+
+import { HeightProfile } from "@/features/chart/components/HeightProfile";
+import { useSettings } from "@/features/settings/hooks/useSettings";
+
+import { useSnapshot } from "../../hooks/useRecording";
+import { formatActiveWarning } from "../../snapshotText";
+import { FigureRow } from "../figures/FigureRow";
+import { HeightFigure } from "../figures/HeightFigure";
+import { TotalsTable } from "../figures/TotalsTable";
+import { RopeGaugePanel } from "./RopeGaugePanel";
+import { RopeWarningPanel } from "./RopeWarningPanel";
+
+export function LiveHeight(): ReactNode {
+  const { units } = useSettings();
+  const heightM = useSnapshot(({ figures }) => figures.heightM);
+  return <HeightFigure heightM={heightM} units={units} />;
+}
+
+export function LiveProfile(): ReactNode {
+  const points = useSnapshot(({ profile }) => profile);
+  return <HeightProfile points={points} hasFill hasEndMarker className="h-24 flex-1" />;
+}
+
+export function LiveRopeGauge(): ReactNode {
+  const { units } = useSettings();
+  const warningText = useSnapshot((snapshot) => formatActiveWarning(snapshot, units));
+  if (warningText === null) return <RopeGaugePanel />;
+  return <RopeWarningPanel text={warningText} units={units} />;
+}
+
+export function LiveTotals(): ReactNode {
+  const { units } = useSettings();
+  const figures = useSnapshot((snapshot) => snapshot.figures);
+  return (
+    <>
+      <TotalsTable figures={figures} units={units} />
+      <FigureRow figures={figures} units={units} />
+    </>
+  );
+}

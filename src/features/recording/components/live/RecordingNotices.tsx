@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+
+import { Notice } from "@/components/common/Notice";
+
+import { useSnapshot } from "../../hooks/useRecording";
+import { PhoneSettingsButton } from "../PhoneSettingsButton";
+import { SensorSilentNotice } from "../SensorSilentNotice";
+import { VolumeNotice } from "../VolumeNotice";
+
+/** Says why the figures have stopped. */
+export function InterruptionNotice(): ReactNode {
+  const isPaused = useSnapshot(({ climb }) => climb.status === "paused");
+  const isSensorSilent = useSnapshot((snapshot) => snapshot.isSensorSilent);
+  if (isSensorSilent) return <SensorSilentNotice />;
+  if (!isPaused) return null;
+  return (
+    <Notice
+      severity="warning"
+      icon="pause"
+      title="Recording is paused"
+      message="No rope warnings until you resume."
+    />
+  );
+}
+
+/** Problems that the climber can fix while the recording continues. */
+export function ProblemNotices(): ReactNode {
+  const hasSaveFailed = useSnapshot((snapshot) => snapshot.hasSaveFailed);
+  const isNoisy = useSnapshot((snapshot) => snapshot.isNoisy);
+  const screenOffBlocker = useSnapshot((snapshot) => snapshot.screenOffBlocker);
+  return (
+    <>
+      {hasSaveFailed && (
+        <Notice
+          severity="error"
+          title="This climb isn't being saved"
+          message="Free some storage without closing Halfrope. It is still recording, and tries again every 10 seconds."
+        />
+      )}
+      {screenOffBlocker === "service" && (
+        <Notice
+          severity="warning"
+          title="Keep the screen on"
+          message="Your phone didn't let Halfrope run in the background, so locking it would interrupt the recording."
+        />
+      )}
+      {screenOffBlocker === "location" && (
+        <Notice
+          severity="warning"
+          title="Keep the screen on"
+          message="Without location, an iPhone interrupts the recording when it locks. Allow location to climb with the screen off."
+        >
+          <PhoneSettingsButton />
+        </Notice>
+      )}
+      <VolumeNotice />
+      {isNoisy && (
+        <Notice
+          severity="warning"
+          icon="wind"
+          title="The pressure reading is noisy"
+          message="Pitches and warnings may come late. Try a looser pocket, out of the wind."
+        />
+      )}
+    </>
+  );
+}
+
+export function DriftNotice(): ReactNode {
+  if (!useSnapshot(({ figures }) => figures.showDriftNote)) return null;
+  return (
+    <Notice
+      icon="cloud"
+      title="Drift may reduce accuracy"
+      message="After 3 hours, weather can shift the height by several metres."
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Panel } from "@/components/ui/Panel";
+import { Text } from "@/components/ui/Text";
+import { useSettings } from "@/features/settings/hooks/useSettings";
+import { getWarningZones } from "@/features/tracking/rope/warningZones";
+import { roundToDecimals } from "@/features/tracking/rounding";
+import { formatLength, formatLengthValue } from "@/lib/formatNumber";
+
+import { useRecordingCommands, useSnapshot } from "../../hooks/useRecording";
+import { RopeBar } from "./RopeBar";
+
+export function RopeGaugePanel(): ReactNode {
+  const { units, ropeWarnMarginM } = useSettings();
+  const { setWarningsMuted } = useRecordingCommands();
+  const { climb, kind, ropeOutM, usableLengthM, isMuted, isOff, referenceM } = useSnapshot(
+    ({ climb, figures, rope: { warning, warningZones, ...gauge } }) => ({
+      ...gauge,
+      climb,
+      ropeOutM: gauge.isOff ? 0 : roundToDecimals(gauge.ropeOutM, 1),
+      referenceM: figures.referencePitchDistanceM,
+    }),
+  );
+  const warningZones = getWarningZones(kind ?? "pitch", { ...climb, ropeWarnMarginM });
+  const ropeOut = isOff ? "Off" : formatLengthValue(ropeOutM, units, 1);
+  const usableLength = formatLength(usableLengthM, units);
+
+  return (
+    <Panel className="gap-1.5 py-2.5">
+      <View
+        accessible
+        role="group"
+        aria-label={isOff ? "Rope gauge: off" : `Rope out: ${ropeOut} of ${usableLength}`}
+        className="flex-row items-baseline gap-1"
+      >
+        <Text variant="label" className="flex-1">
+          Rope out
+        </Text>
+        <Text variant="figure">{ropeOut}</Text>
+        {!isOff && (
+          <Text variant="detail" color="muted">
+            / {usableLength}
+          </Text>
+        )}
+      </View>
+      <RopeBar
+        ropeOutM={ropeOutM}
+        usableLengthM={usableLengthM}
+        warningZones={warningZones}
+        color={kind === "rappel" ? "rappel" : "climb"}
+      />
+      <View aria-hidden className="flex-row">
+        <Text variant="detail" className="flex-1">
+          0
+        </Text>
+        {warningZones.length > 1 && <Text variant="detail">Half</Text>}
+        <Text variant="detail" className="flex-1 text-right">
+          {formatLengthValue(usableLengthM, units)}
+        </Text>
+      </View>
+      {isOff && (
+        <Text variant="caption" color="secondary">
+          You have gone further than the rope is long. Stop for a minute or mark a pitch to restart
+          the gauge.
+        </Text>
+      )}
+      {referenceM !== null && (
+        <Text variant="captionStrong">
+          {`${kind === "pitch" ? "This" : "The next"} pitch was ${formatLength(referenceM, units)} last time`}
+        </Text>
+      )}
+      {isMuted && (
+        <View className="flex-row items-center gap-3">
+          <Text variant="captionStrong" color="warning" className="flex-1">
+            {`Warnings muted until ${kind ? `this ${kind}` : "the next pitch or rappel"} ends`}
+          </Text>
+          <Button
+            label="Unmute"
+            icon="bell"
+            variant="secondary"
+            size="pill"
+            onPress={() => setWarningsMuted(false)}
+          />
+        </View>
+      )}
+    </Panel>
+  );
+}

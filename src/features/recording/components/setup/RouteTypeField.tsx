@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { shallow } from "zustand/shallow";
+
+import { OptionSheet } from "@/components/common/OptionSheet";
+import { Button } from "@/components/ui/Button";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { Text } from "@/components/ui/Text";
+import { useSettings } from "@/features/settings/hooks/useSettings";
+import type { RoutePreset } from "@/features/settings/types";
+import type { RouteSetup, RouteType } from "@/features/tracking/types";
+import { formatLength } from "@/lib/formatNumber";
+import { ROUTE_TYPE_LABELS, ROUTE_TYPE_OPTIONS } from "@/lib/labels";
+
+import { selectPresetValues } from "../../routeSetup";
+
+interface RouteTypeFieldProps {
+  setup: RouteSetup;
+  presets: readonly RoutePreset[];
+  onChange: (changes: Partial<RouteSetup>) => void;
+}
+
+export function RouteTypeField({ setup, presets, onChange }: RouteTypeFieldProps): ReactNode {
+  const { units } = useSettings();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const matchingPreset = presets.find((preset) =>
+    shallow(selectPresetValues(preset), selectPresetValues(setup)),
+  );
+
+  // The rope length is kept: only choosing a preset by name may change when the warning sounds.
+  function selectRouteType(routeType: RouteType): void {
+    if (routeType === setup.routeType) return;
+    const { slopeDeg } = presets.find((preset) => preset.routeType === routeType) ?? setup;
+    onChange({ routeType, slopeDeg });
+  }
+
+  function selectPreset(presetId: number): void {
+    onChange(selectPresetValues(presets.find(({ id }) => id === presetId) ?? setup));
+  }
+
+  return (
+    <View className="-mt-2">
+      <View className="min-h-12 flex-row items-center justify-between">
+        <Text variant="label">Route type</Text>
+        {presets.length > 0 && (
+          <Button
+            label="Presets"
+            icon="bookmark"
+            variant="ghost"
+            size="pill"
+            color="accent"
+            className="gap-1 pr-1"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </View>
+      <SegmentedControl
+        label="Route type"
+        options={ROUTE_TYPE_OPTIONS}
+        value={setup.routeType}
+        onChange={selectRouteType}
+      />
+      {isSheetOpen && (
+        <OptionSheet
+          title="Route presets"
+          description="Add and change them in Settings."
+          options={presets.map(({ id, name, routeType, slopeDeg, ropeLengthM }) => ({
+            value: id,
+            label: name,
+            description: `${ROUTE_TYPE_LABELS[routeType]} · ${slopeDeg}° · ${formatLength(ropeLengthM, units)} rope`,
+          }))}
+          value={matchingPreset?.id ?? null}
+          onSelect={selectPreset}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
