@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Screen } from "@/components/common/Screen";
@@ -6,11 +6,14 @@ import { StackHeader } from "@/components/common/StackHeader";
 import { Button } from "@/components/ui/Button";
 import { ActionButton } from "@/features/climbs/components/ActionButton";
 import { ClimbQueryFallback } from "@/features/climbs/components/ClimbQueryFallback";
-import { ClimbTitle } from "@/features/climbs/components/detail/ClimbTitle";
-import { HeadlineFigures } from "@/features/climbs/components/detail/HeadlineFigures";
-import { SummaryPanels } from "@/features/climbs/components/detail/SummaryPanels";
-import { TimeSplit } from "@/features/climbs/components/detail/TimeSplit";
-import { useClimbOverview } from "@/features/climbs/hooks/useClimbQueries";
+import { DeleteClimbDialog } from "@/features/climbs/components/DeleteClimbDialog";
+import { ClimbMenu } from "@/features/climbs/components/detail/ClimbMenu";
+import { ClimbSections } from "@/features/climbs/components/detail/ClimbSections";
+import { RecordSheetButton } from "@/features/climbs/components/detail/RecordSheetButton";
+import { useClimbOverview, useClimbRecord } from "@/features/climbs/hooks/useClimbQueries";
+import { ExportSheet } from "@/features/sharing/components/ExportSheet";
+import { SharedClimbNotice } from "@/features/sharing/components/SharedClimbNotice";
+import { ShareSheet } from "@/features/sharing/components/ShareSheet";
 import type { StackScreenProps } from "@/navigation/types";
 
 export function ClimbDetailScreen({
@@ -19,19 +22,39 @@ export function ClimbDetailScreen({
 }: StackScreenProps<"ClimbDetail">): ReactNode {
   const { climbId } = route.params;
   const query = useClimbOverview(climbId);
-  if (!query.data) {
+  const record = useClimbRecord(climbId).data ?? undefined;
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  const overview = query.data;
+  if (!overview) {
     return (
       <Screen header={<StackHeader />}>
         <ClimbQueryFallback query={query} />
       </Screen>
     );
   }
-
-  const overview = query.data;
   const { climb } = overview;
+
+  const menu = (
+    <ClimbMenu
+      climb={climb}
+      onClimbAgain={() =>
+        navigation.popTo("Tabs", { screen: "Live", params: { referenceClimbId: climbId } })
+      }
+      onDelete={() => setIsConfirmingDeletion(true)}
+    />
+  );
+
+  const notice = climb.sharedFrom && (
+    <SharedClimbNotice
+      record={record}
+      onCopySaved={(copyId) => navigation.replace("ClimbDetail", { climbId: copyId })}
+    />
+  );
+
   const footer = (
     <>
-      <View className="flex-row">
+      <View className="flex-row gap-1">
         {!climb.sharedFrom && (
           <ActionButton
             icon="edit-2"
@@ -39,6 +62,8 @@ export function ClimbDetailScreen({
             onPress={() => navigation.navigate("EditClimb", { climbId })}
           />
         )}
+        <RecordSheetButton icon="share-2" label="Share" climbId={climbId} sheet={ShareSheet} />
+        <RecordSheetButton icon="file-text" label="Export" climbId={climbId} sheet={ExportSheet} />
       </View>
       <Button
         label="Replay"
@@ -49,11 +74,15 @@ export function ClimbDetailScreen({
   );
 
   return (
-    <Screen header={<StackHeader />} footer={footer}>
-      <ClimbTitle overview={overview} />
-      <HeadlineFigures summary={overview.summary} />
-      <TimeSplit summary={overview.summary} />
-      <SummaryPanels overview={overview} />
+    <Screen header={<StackHeader trailing={menu} />} footer={footer} isScrollable={false}>
+      <ClimbSections key={climbId} overview={overview} notice={notice} />
+      {isConfirmingDeletion && (
+        <DeleteClimbDialog
+          climb={climb}
+          onDeleted={() => navigation.goBack()}
+          onCancel={() => setIsConfirmingDeletion(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { ClimbListFallback } from "@/features/climbs/components/ClimbListFallbac
 import { DeleteClimbDialog } from "@/features/climbs/components/DeleteClimbDialog";
 import { ClimbList } from "@/features/climbs/components/list/ClimbList";
 import { useClimbOverviews } from "@/features/climbs/hooks/useClimbQueries";
+import { YearTotalsButton } from "@/features/logbook/components/YearTotalsButton";
 import type { Climb } from "@/features/tracking/types";
 
 export function ClimbsScreen(): ReactNode {
@@ -48,7 +49,17 @@ export function ClimbsScreen(): ReactNode {
         </EmptyState>
       )}
       {hasClimbs && (
-        <ClimbList overviews={query.data} onOpen={openClimb} onDelete={setClimbToDelete} />
+        <ClimbList
+          overviews={query.data}
+          header={
+            <YearTotalsButton
+              overviews={query.data}
+              onPress={() => navigation.navigate("Logbook")}
+            />
+          }
+          onOpen={openClimb}
+          onDelete={setClimbToDelete}
+        />
       )}
       {climbToDelete && (
         <DeleteClimbDialog

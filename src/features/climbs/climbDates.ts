@@ -1,28 +1,34 @@
-import { formatLocalDate } from "@/lib/formatDate";
+import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
+import { DATE_PATTERNS, formatLocalDate } from "@/lib/formatDate";
 
 import type { ClimbOverview } from "./types";
 
-export interface CalendarMonth {
+const DAY_MS = 86_400_000;
+
+interface CalendarDate {
   year: number;
   /** 0 is January. */
   monthIndex: number;
+  day: number;
 }
 
-export function getCalendarMonth(epochMs: number, utcOffsetMin: number): CalendarMonth {
+export function getCalendarDate(epochMs: number, utcOffsetMin: number): CalendarDate {
   const date = new Date(epochMs + utcOffsetMin * 60_000);
-  return { year: date.getUTCFullYear(), monthIndex: date.getUTCMonth() };
+  return { year: date.getUTCFullYear(), monthIndex: date.getUTCMonth(), day: date.getUTCDate() };
 }
 
-function getStartEpochMs({ climb }: ClimbOverview): number {
-  return Date.parse(climb.createdAt) + (climb.trimStartT ?? 0);
-}
-
-/** Returns the month of the trimmed start, in the local time of the route. */
-export function getStartMonth(overview: ClimbOverview): CalendarMonth {
-  return getCalendarMonth(getStartEpochMs(overview), overview.climb.utcOffsetMin);
+/** Returns the date of the trimmed start, in the local time of the route. */
+export function getStartDate({ climb, summary }: ClimbOverview): CalendarDate {
+  return getCalendarDate(summary.startEpochMs, climb.utcOffsetMin);
 }
 
 /** Formats the trimmed start, in the local time of the route. */
-export function formatStartDate(overview: ClimbOverview, pattern: string): string {
-  return formatLocalDate(getStartEpochMs(overview), overview.climb.utcOffsetMin, pattern);
+export function formatStartDate({ climb, summary }: ClimbOverview, pattern: string): string {
+  return formatLocalDate(summary.startEpochMs, climb.utcOffsetMin, pattern);
+}
+
+/** Formats the local time at `t`, with the weekday if the climb spans more than 24 hours. */
+export function formatTimeOfDay(timeline: ClimbTimeline, t: number): string {
+  const pattern = timeline.endT > DAY_MS ? `EEE ${DATE_PATTERNS.time}` : DATE_PATTERNS.time;
+  return formatLocalDate(timeline.startEpochMs + t, timeline.climb.utcOffsetMin, pattern);
 }

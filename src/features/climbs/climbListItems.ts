@@ -1,6 +1,6 @@
 import { groups } from "d3-array";
 
-import { getStartMonth } from "./climbDates";
+import { getStartDate } from "./climbDates";
 import type { ClimbOverview } from "./types";
 
 export interface ClimbListItem {
@@ -11,7 +11,7 @@ export interface ClimbListItem {
 }
 
 function getMonthOrdinal(overview: ClimbOverview): number {
-  const { year, monthIndex } = getStartMonth(overview);
+  const { year, monthIndex } = getStartDate(overview);
   return year * 12 + monthIndex;
 }
 

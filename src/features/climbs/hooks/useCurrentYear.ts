@@ -1,8 +1,8 @@
 import { useServices } from "@/services/ServicesContext";
 
-import { getCalendarMonth } from "../climbDates";
+import { getCalendarDate } from "../climbDates";
 
 export function useCurrentYear(): number {
   const { clock } = useServices();
-  return getCalendarMonth(clock.getEpochMs(), clock.getUtcOffsetMin()).year;
+  return getCalendarDate(clock.getEpochMs(), clock.getUtcOffsetMin()).year;
 }

@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/Text";
 import { DATE_PATTERNS } from "@/lib/formatDate";
 import { ROUTE_TYPE_LABELS } from "@/lib/labels";
 
-import { formatStartDate, getStartMonth } from "../../climbDates";
+import { formatStartDate, getStartDate } from "../../climbDates";
 import { useCurrentYear } from "../../hooks/useCurrentYear";
 import type { ClimbOverview } from "../../types";
 
@@ -14,7 +14,7 @@ const MAX_TITLE_LENGTH = 32;
 
 export function ClimbTitle({ overview }: { overview: ClimbOverview }): ReactNode {
   const { name, routeType } = overview.climb;
-  const isCurrentYear = useCurrentYear() === getStartMonth(overview).year;
+  const isCurrentYear = useCurrentYear() === getStartDate(overview).year;
   const details = [
     formatStartDate(overview, isCurrentYear ? DATE_PATTERNS.shortDay : DATE_PATTERNS.fullDate),
     formatStartDate(overview, DATE_PATTERNS.time),

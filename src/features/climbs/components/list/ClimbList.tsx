@@ -25,7 +25,7 @@ function RowSeparator({ leadingItem, trailingItem }: SeparatorProps): ReactNode 
 interface ClimbListProps extends ClimbRowHandlers {
   overviews: readonly ClimbOverview[];
   /** Scrolls with the list, and is hidden during a search. */
-  header?: ReactNode;
+  header: ReactNode;
 }
 
 export function ClimbList({ overviews, header, ...rowHandlers }: ClimbListProps): ReactNode {

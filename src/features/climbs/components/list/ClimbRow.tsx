@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
+import { HeightProfile } from "@/features/chart/components/HeightProfile";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import type { Climb } from "@/features/tracking/types";
 import { DATE_PATTERNS } from "@/lib/formatDate";
@@ -14,6 +15,7 @@ import type { ClimbOverview } from "../../types";
 import { ClimbBadge } from "../ClimbBadge";
 import { SwipeToDelete } from "./SwipeToDelete";
 
+const THUMBNAIL_SIZE = { width: 64, height: 44 };
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 
 export interface ClimbRowHandlers {
@@ -40,7 +42,9 @@ export const ClimbRow = memo(function ClimbRow({
         onPress={() => onOpen(climb)}
         className="flex-row items-center gap-3 bg-background px-4 py-3 active:bg-bar"
       >
-        <View aria-hidden className="h-14 w-[22%] max-w-20 rounded-[10px] bg-panel p-1.5" />
+        <View className="rounded-[10px] bg-panel p-1.5">
+          <HeightProfile points={overview.profile} size={THUMBNAIL_SIZE} />
+        </View>
         <View className="flex-1 gap-px">
           <Text variant="bodyStrong">{climb.name}</Text>
           <Text variant="caption">
