@@ -3,6 +3,8 @@ import { z } from "zod";
 
 import { UNIT_SYSTEMS } from "@/lib/units";
 
+import { CLIMB_SET_NAMES } from "./sampleClimbs";
+
 export const SCENARIO_NAMES = [
   "multiPitch",
   "sport",
@@ -18,7 +20,7 @@ const launchOptionsSchema = z.object({
   /** Simulated seconds per second while recording. 0 stops the simulated clock. */
   speed: z.coerce.number().min(0).default(30),
   panel: z.enum(["visible", "hidden"]).default("visible"),
-  climbs: z.literal("sample").optional(),
+  climbs: z.enum(CLIMB_SET_NAMES).optional(),
   units: z.enum(UNIT_SYSTEMS).optional(),
   permissions: z.enum(["granted", "denied", "undetermined"]).default("granted"),
 });

@@ -30,7 +30,7 @@ export async function prepareLaunch(): Promise<void> {
   const { clock, databaseDriver } = devServices;
   const { climbs, permissions, scenario, units } = launchOptions;
   const database = await openDatabase(databaseDriver);
-  if (climbs) await insertSampleClimbs(database, clock.getEpochMs());
+  if (climbs) await insertSampleClimbs(database, clock.getEpochMs(), climbs);
 
   const resumeT = await database.runTransaction(async (transaction) => {
     await initializeSettings(transaction);
