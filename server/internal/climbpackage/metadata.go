@@ -1,10 +1,8 @@
 package climbpackage
 
 import (
-	"bytes"
 	"crypto/sha256"
 	"encoding/hex"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"time"
@@ -19,9 +17,6 @@ const (
 
 	// The range of MySQL's DATETIME.
 	minYear, maxYear = 1000, 9999
-
-	// Enough for a name of maxNameLength escaped surrogate pairs.
-	maxFieldBytes = 4096
 )
 
 // Metadata is what the server reads from a package. The rest of the document is opaque to it.
@@ -34,27 +29,10 @@ type Metadata struct {
 	ContentHash string
 }
 
-// document omits segments and samples, so the decoder checks their syntax without allocating.
-type document struct {
-	FormatVersion rawField    `json:"formatVersion"`
-	Climb         climbFields `json:"climb"`
-}
-
-type climbFields struct {
-	ID        rawField `json:"id"`
-	Name      rawField `json:"name"`
-	CreatedAt rawField `json:"createdAt"`
-	Revision  rawField `json:"revision"`
-}
-
 func parseMetadata(content []byte) (Metadata, error) {
-	if !utf8.Valid(content) {
-		return Metadata{}, fmt.Errorf("%w: document is not UTF-8", ErrInvalid)
-	}
-	// A type mismatch leaves fields empty, and the checks below name the first of them.
-	var decoded document
-	if syntaxErr, ok := errors.AsType[*json.SyntaxError](json.Unmarshal(content, &decoded)); ok {
-		return Metadata{}, fmt.Errorf("%w: JSON syntax error at byte %d", ErrInvalid, syntaxErr.Offset)
+	decoded, err := decodeDocument(content)
+	if err != nil {
+		return Metadata{}, fmt.Errorf("%w: %w", ErrInvalid, err)
 	}
 
 	version, ok := decodeField[int64](decoded.FormatVersion)
@@ -93,25 +71,4 @@ func parseClimbFields(fields climbFields) (Metadata, error) {
 		return Metadata{}, errors.New("climb.revision must be a non-negative 32-bit integer")
 	}
 	return Metadata{ClimbID: climbID, Name: name, CreatedAt: createdAt, Revision: revision}, nil
-}
-
-// rawField is a json.RawMessage that stays empty if the value exceeds maxFieldBytes, so an
-// oversized value is rejected without being copied.
-type rawField []byte
-
-func (f *rawField) UnmarshalJSON(value []byte) error {
-	*f = nil
-	if len(value) <= maxFieldBytes {
-		*f = bytes.Clone(value)
-	}
-	return nil
-}
-
-// decodeField reports false if the field is empty, null or not a T.
-func decodeField[T any](field rawField) (value T, ok bool) {
-	var decoded *T
-	if err := json.Unmarshal(field, &decoded); err != nil || decoded == nil {
-		return value, false
-	}
-	return *decoded, true
 }

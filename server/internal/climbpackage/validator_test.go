@@ -75,6 +75,21 @@ func TestValidateReturnsMetadata(t *testing.T) {
 	}, actual)
 }
 
+func TestValidateAcceptsAnyLayout(t *testing.T) {
+	for name, document := range map[string][]byte{
+		"samples before climb": editDocument(`,"climb":`, `,"samples":[],"climb":`),
+		"samples inside climb": editDocument(`,"name":`, `,"samples":1,"name":`),
+		"whitespace":           editDocument(`,"samples":`, ",\n  \"samples\": "),
+	} {
+		t.Run(name, func(t *testing.T) {
+			actual, err := validateDocument(t, document)
+
+			require.NoError(t, err)
+			assert.Equal(t, "North Face", actual.Name)
+		})
+	}
+}
+
 func TestValidateAcceptsNameOf200EscapedEmoji(t *testing.T) {
 	actual, err := validateDocument(t, editDocument("North Face", strings.Repeat(`\ud83e\uddd7`, 200)))
 
