@@ -1,10 +1,10 @@
-import { bisectLeft } from "d3-array";
-
 /** Measures sensor noise within seconds of Start. */
 const SHORT_LAG_SAMPLES = 1;
 /** Also measures wind gusts, which last for several samples. */
 const LONG_LAG_SAMPLES = 12;
 const WINDOW_SAMPLES = 600;
+/** The median is recalculated each time that this share of the window is new. */
+const REFRESH_RATIO = 0.1;
 /** Frequent changes of speed also raise the long-lag estimate, so the short-lag one limits it. */
 const MAX_LONG_TO_SHORT_RATIO = 3;
 /** A sensor with its own filter shows wind at the long lag only. Applies after the warm-up. */
@@ -35,20 +35,24 @@ export function createNoiseEstimator(): NoiseEstimator {
 
 function createLagEstimator(lagSamples: number): NoiseEstimator {
   const heightsM: number[] = [];
+  const differencesM = new Float64Array(WINDOW_SAMPLES);
   // One change of speed affects 2 × lagSamples differences, so as many zeros outweigh the first one.
-  const differencesM = new Array<number>(2 * lagSamples).fill(0);
-  const sortedDifferencesM = [...differencesM];
+  let differenceCount = 2 * lagSamples;
+  let newCount = 0;
+  let noiseM = 0;
 
   return (rawHeightM) => {
-    if (heightsM.push(rawHeightM) > 2 * lagSamples) {
-      const middleM = heightsM[lagSamples] ?? 0;
-      const differenceM = Math.abs(rawHeightM - 2 * middleM + (heightsM.shift() ?? 0));
-      differencesM.push(differenceM);
-      sortedDifferencesM.splice(bisectLeft(sortedDifferencesM, differenceM), 0, differenceM);
+    if (heightsM.push(rawHeightM) <= 2 * lagSamples) return noiseM;
+    const middleM = heightsM[lagSamples] ?? 0;
+    const oldestM = heightsM.shift() ?? 0;
+    differencesM[differenceCount++ % WINDOW_SAMPLES] = Math.abs(rawHeightM - 2 * middleM + oldestM);
+
+    const windowLength = Math.min(differenceCount, WINDOW_SAMPLES);
+    if (++newCount >= REFRESH_RATIO * windowLength) {
+      const sortedM = differencesM.slice(0, windowLength).sort();
+      noiseM = (sortedM[Math.floor(windowLength / 2)] ?? 0) / UNIT_NOISE_MEDIAN;
+      newCount = 0;
     }
-    if (differencesM.length > WINDOW_SAMPLES) {
-      sortedDifferencesM.splice(bisectLeft(sortedDifferencesM, differencesM.shift() ?? 0), 1);
-    }
-    return (sortedDifferencesM[Math.floor(differencesM.length / 2)] ?? 0) / UNIT_NOISE_MEDIAN;
+    return noiseM;
   };
 }

@@ -1,6 +1,6 @@
 import { roundToCentimetres } from "../rounding";
 import type { DetectionSettings, Segment } from "../types";
-import { getNetHeight, type Point } from "./movement";
+import type { Point } from "./movement";
 import type { Run } from "./run";
 
 /** Recorded time between two gaps. */
@@ -65,6 +65,8 @@ export function createSegmentBuilder(
       last.endHeightM = endHeightM;
       return;
     }
+    pitchCount = pitchNo ?? pitchCount;
+    rappelCount = rappelNo ?? rappelCount;
     segments.push({
       id: ++segmentCount,
       type,
@@ -89,24 +91,24 @@ export function createSegmentBuilder(
     }
   }
 
-  function getLabel({ direction }: Run, isMoving: boolean): SegmentLabel {
+  function getNextLabel({ direction }: Run): SegmentLabel {
     return direction === 1
-      ? { type: isMoving ? "climb" : "rest", pitchNo: pitchCount, rappelNo: null }
-      : { type: isMoving ? "rappel" : "rest", pitchNo: null, rappelNo: rappelCount };
+      ? { type: "climb", pitchNo: pitchCount + 1, rappelNo: null }
+      : { type: "rappel", pitchNo: null, rappelNo: rappelCount + 1 };
   }
 
   function appendRun(run: Run): void {
+    const renumbersAfterRest = run.direction === 1 && settings.countPitchAfterEveryRest;
     extendTo(run.start, REST_LABEL);
-    if (run.direction === 1) pitchCount++;
-    else rappelCount++;
+    let label = getNextLabel(run);
 
     for (const movement of run.movements) {
       const followsRest = movement.start.t > point.t;
-      extendTo(movement.start, getLabel(run, false));
-      if (followsRest && run.direction === 1 && settings.countPitchAfterEveryRest) pitchCount++;
-      extendTo(movement.end, getLabel(run, getNetHeight(movement) > 0));
+      extendTo(movement.start, { ...label, type: "rest" });
+      if (followsRest && renumbersAfterRest) label = getNextLabel(run);
+      extendTo(movement.end, label);
     }
-    extendTo(run.end, getLabel(run, false));
+    extendTo(run.end, { ...label, type: "rest" });
   }
 
   return {

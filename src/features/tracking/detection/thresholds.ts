@@ -1,5 +1,6 @@
 import type { DetectionSettings } from "../types";
 
+/** Averaging for this time per metre of RMS noise leaves at most about 0.4 m of it. */
 const SMOOTHING_S_PER_NOISE_M = 22;
 const MAX_SMOOTHING_S = 45;
 const TREND_S_PER_NOISE_M = 5;
