@@ -22,6 +22,8 @@ export interface Detection {
   noiseM: number;
   /** Includes the movement in progress. */
   runs: RunState;
+  /** Returns the movement in progress, ended at its stop if it has one that is not yet confirmed. */
+  getFinalMovement: () => Movement | null;
 }
 
 type SegmentParts = Pick<TrackingState, "settledSegments" | "openSegments">;
@@ -47,14 +49,19 @@ export function createDetector(config: RunConfig): Detector {
   let firstPressureHpa: number | null = null;
   let isPaused = false;
   let thresholds = getThresholds(0, settings);
-  let detection: Detection = { motion: INITIAL_MOTION, noiseM: 0, runs: runLog.getState() };
+  let detection: Detection = {
+    motion: INITIAL_MOTION,
+    noiseM: 0,
+    runs: runLog.getState(),
+    getFinalMovement,
+  };
 
   function getRunsWith(movement: Movement | null): RunState {
     return movement ? applyMovement(runLog.getState(), movement, config) : runLog.getState();
   }
 
-  function updateDetection({ motion, noiseM }: Omit<Detection, "runs">): void {
-    detection = { motion, noiseM, runs: getRunsWith(motion.activeMovement) };
+  function updateDetection({ motion, noiseM }: Pick<Detection, "motion" | "noiseM">): void {
+    detection = { motion, noiseM, runs: getRunsWith(motion.activeMovement), getFinalMovement };
   }
 
   function getFinalMovement(): Movement | null {

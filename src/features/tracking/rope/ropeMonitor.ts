@@ -4,11 +4,9 @@ import { getGaugedRun, getOpenRun } from "../detection/runState";
 import type { RopeGauge, TrackerConfig, TrackingEvent } from "../trackerTypes";
 import { carryEarlierOrigins, findCaution } from "./caution";
 import { calculateWarningLead, type GaugeState, readGauge } from "./ropeGauge";
-import { findDueWarning, recordWarning, type WarningHistory } from "./warningSchedule";
+import { findDueWarning, isStopped, recordWarning, type WarningHistory } from "./warningSchedule";
 
 const MIN_ALERT_INTERVAL_MS = 15_000;
-/** After this time without progress the climber is stopped, and warnings no longer repeat. */
-const QUIET_STOP_MS = 20_000;
 /** Rope out beyond the rope length by this distance turns the gauge off. */
 const GAUGE_OFF_EXCESS_M = 10;
 const GAUGE_RESET_STOP_MS = 60_000;
@@ -59,13 +57,12 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
   function issueWarning(
     state: RopeState,
     gauge: RopeGauge,
-    t: number,
-    isStopped: boolean,
+    detection: Detection,
   ): TrackingEvent | null {
-    const warning = findDueWarning(gauge, state.warnings, isStopped);
+    const warning = findDueWarning(gauge, state.warnings, detection);
     if (!warning) return null;
     state.warnings = recordWarning(state.warnings, warning.limit, gauge.ropeOutM);
-    lastWarningT = t;
+    lastWarningT = detection.motion.t;
     return { type: "ropeWarning", ...warning };
   }
 
@@ -80,7 +77,7 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
     if (originHeightM === undefined || motion.t - lastCautionT < MIN_ALERT_INTERVAL_MS) return null;
     const leadM = calculateWarningLead("rappel", detection, getConfig().slopeDeg);
     const caution = findCaution(originHeightM, { ropeOutM, leadM }, getConfig());
-    if (!caution) return null;
+    if (!caution || isStopped(detection)) return null;
     state.earlierOriginsM = state.earlierOriginsM.slice(1);
     lastCautionT = motion.t;
     return { type: "ropeCaution", remainingM: caution.remainingM };
@@ -106,9 +103,9 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
     if (state.isOff) return { type: "ropeGaugeOff" };
     if (state.isMuted || motion.t - lastWarningT < MIN_ALERT_INTERVAL_MS) return null;
 
-    const isStopped = stopMs > QUIET_STOP_MS;
-    if (gauge.warning) return issueWarning(state, gauge, motion.t, isStopped);
-    return isStopped ? null : issueCaution(state, gauge, detection);
+    return gauge.warning
+      ? issueWarning(state, gauge, detection)
+      : issueCaution(state, gauge, detection);
   }
 
   return {
