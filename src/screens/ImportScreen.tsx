@@ -1,8 +1,46 @@
-import type { ReactNode } from "react";
+import { useEffect, useEffectEvent, type ReactNode } from "react";
 
+import { Notice } from "@/components/common/Notice";
+import { ButtonRow } from "@/components/common/Row";
+import { RowGroup } from "@/components/common/RowGroup";
 import { Screen } from "@/components/common/Screen";
-import { TabHeader } from "@/components/common/TabHeader";
+import { StackHeader } from "@/components/common/StackHeader";
+import { Panel } from "@/components/ui/Panel";
+import { LabeledProgress } from "@/features/sharing/components/LabeledProgress";
+import { useClimbImport } from "@/features/sharing/hooks/useClimbImport";
+import type { StackScreenProps } from "@/navigation/types";
 
-export function ImportScreen(): ReactNode {
-  return <Screen header={<TabHeader title="Import" />}>{null}</Screen>;
+export function ImportScreen({ navigation, route }: StackScreenProps<"Import">): ReactNode {
+  const { importClimb, pickFile, progressFraction, failure } = useClimbImport(
+    ({ climbId, outcome }) => {
+      if (outcome === "ownRecording") navigation.popTo("Tabs", { screen: "Live" });
+      else navigation.replace("ClimbDetail", { climbId });
+    },
+  );
+  const isImporting = progressFraction !== null;
+
+  const importIncomingClimb = useEffectEvent(importClimb);
+  useEffect(() => {
+    if (route.params) importIncomingClimb(route.params);
+  }, [route.params]);
+
+  return (
+    <Screen header={<StackHeader title="Import a climb" />}>
+      {failure && <Notice severity="error" {...failure} />}
+      {isImporting && (
+        <Panel>
+          <LabeledProgress label="Importing the climb" fraction={progressFraction} />
+        </Panel>
+      )}
+      <RowGroup title="From a file" caption="You can also open a climb file from a message or an email.">
+        <ButtonRow
+          icon="folder"
+          label="Choose a file"
+          description="Its name ends in .climb.json"
+          disabled={isImporting}
+          onPress={pickFile}
+        />
+      </RowGroup>
+    </Screen>
+  );
 }
