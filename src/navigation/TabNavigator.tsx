@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
 
+import { useIncomingUrls } from "@/features/sharing/hooks/useIncomingUrls";
 import { ClimbsScreen } from "@/screens/ClimbsScreen";
 import { LiveScreen } from "@/screens/LiveScreen";
 import { SettingsScreen } from "@/screens/SettingsScreen";
@@ -11,6 +12,7 @@ import type { TabParamList } from "./types";
 const Tabs = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  useIncomingUrls();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

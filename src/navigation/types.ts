@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { ImportSource } from "@/features/sharing/importSource";
+
 export type TabParamList = {
   /** `referenceClimbId` fills the setup from a recorded climb. */
   Live: { referenceClimbId?: string } | undefined;
@@ -15,7 +17,7 @@ export type StackParamList = {
   Replay: { climbId: string };
   EditClimb: { climbId: string };
   Logbook: undefined;
-  Import: { shareCode?: string; fileUri?: string } | undefined;
+  Import: ImportSource | undefined;
   VoiceContent: undefined;
   TriggerSetup: undefined;
   ClimbingStyle: undefined;

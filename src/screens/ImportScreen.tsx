@@ -32,7 +32,10 @@ export function ImportScreen({ navigation, route }: StackScreenProps<"Import">):
           <LabeledProgress label="Importing the climb" fraction={progressFraction} />
         </Panel>
       )}
-      <RowGroup title="From a file" caption="You can also open a climb file from a message or an email.">
+      <RowGroup
+        title="From a file"
+        caption="You can also open a climb file from a message or an email."
+      >
         <ButtonRow
           icon="folder"
           label="Choose a file"

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Button } from "./Button";
+import { ScreenFocusGate } from "./ScreenFocusGate";
 import { Text } from "./Text";
 
 interface ConfirmationDialogProps {
@@ -31,37 +32,39 @@ export function ConfirmationDialog({
   children,
 }: ConfirmationDialogProps): ReactNode {
   return (
-    <AlertDialog.Root open onOpenChange={onCancel} className="absolute">
-      <AlertDialog.Portal>
-        <View className="absolute inset-0 bg-background/80">
-          <ScrollView
-            contentContainerClassName="grow justify-center p-5"
-            keyboardShouldPersistTaps="handled"
-            bounces={false}
-          >
-            <AlertDialog.Content className="w-full max-w-md gap-5 self-center rounded-3xl border border-border bg-panel p-5">
-              <View className="gap-2">
-                <AlertDialog.Title asChild>
-                  <Text variant="heading">{title}</Text>
-                </AlertDialog.Title>
-                <AlertDialog.Description asChild>
-                  <Text>{message}</Text>
-                </AlertDialog.Description>
-              </View>
-              <View className="gap-2.5">
-                {children}
-                <Button
-                  label={confirmLabel}
-                  variant={isDestructive ? "destructive" : "primary"}
-                  isBusy={isBusy}
-                  onPress={onConfirm}
-                />
-                <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-              </View>
-            </AlertDialog.Content>
-          </ScrollView>
-        </View>
-      </AlertDialog.Portal>
-    </AlertDialog.Root>
+    <ScreenFocusGate>
+      <AlertDialog.Root open onOpenChange={onCancel} className="absolute">
+        <AlertDialog.Portal>
+          <View className="absolute inset-0 bg-background/80">
+            <ScrollView
+              contentContainerClassName="grow justify-center p-5"
+              keyboardShouldPersistTaps="handled"
+              bounces={false}
+            >
+              <AlertDialog.Content className="w-full max-w-md gap-5 self-center rounded-3xl border border-border bg-panel p-5">
+                <View className="gap-2">
+                  <AlertDialog.Title asChild>
+                    <Text variant="heading">{title}</Text>
+                  </AlertDialog.Title>
+                  <AlertDialog.Description asChild>
+                    <Text>{message}</Text>
+                  </AlertDialog.Description>
+                </View>
+                <View className="gap-2.5">
+                  {children}
+                  <Button
+                    label={confirmLabel}
+                    variant={isDestructive ? "destructive" : "primary"}
+                    isBusy={isBusy}
+                    onPress={onConfirm}
+                  />
+                  <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+                </View>
+              </AlertDialog.Content>
+            </ScrollView>
+          </View>
+        </AlertDialog.Portal>
+      </AlertDialog.Root>
+    </ScreenFocusGate>
   );
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { geometry, TRANSITION_DURATION_MS } from "@/lib/theme";
 
 import { IconButton } from "./IconButton";
+import { ScreenFocusGate } from "./ScreenFocusGate";
 import { Text } from "./Text";
 
 export interface SheetProps {
@@ -24,56 +25,58 @@ export function Sheet({ title, description, onClose, children, footer }: SheetPr
   const { height } = useWindowDimensions();
   const topMargin = insets.top + geometry.gutter;
   return (
-    <Dialog.Root open onOpenChange={onClose} className="absolute">
-      <Dialog.Portal>
-        <View className="absolute inset-0 bg-background/80">
-          <KeyboardAvoidingView
-            behavior="padding"
-            style={{ flex: 1, justifyContent: "flex-end", paddingTop: topMargin }}
-          >
-            <Dialog.Overlay
-              tabIndex={-1}
-              closeOnPress={false}
-              onPress={onClose}
-              className="absolute inset-0"
-            />
-            <Animated.View
-              entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
-              style={{ flexShrink: 1 }}
+    <ScreenFocusGate>
+      <Dialog.Root open onOpenChange={onClose} className="absolute">
+        <Dialog.Portal>
+          <View className="absolute inset-0 bg-background/80">
+            <KeyboardAvoidingView
+              behavior="padding"
+              style={{ flex: 1, justifyContent: "flex-end", paddingTop: topMargin }}
             >
-              <Dialog.Content
-                className="shrink rounded-t-3xl border border-b-0 border-border bg-bar"
-                style={{
-                  maxHeight: height - topMargin,
-                  paddingBottom: insets.bottom + geometry.gutter,
-                }}
+              <Dialog.Overlay
+                tabIndex={-1}
+                closeOnPress={false}
+                onPress={onClose}
+                className="absolute inset-0"
+              />
+              <Animated.View
+                entering={FadeInDown.duration(TRANSITION_DURATION_MS)}
+                style={{ flexShrink: 1 }}
               >
-                <View className="flex-row items-center justify-between py-2 pl-4 pr-1.5">
-                  <Dialog.Title asChild>
-                    <Text variant="heading" className="shrink" numberOfLines={2}>
-                      {title}
-                    </Text>
-                  </Dialog.Title>
-                  <IconButton icon="x" label="Close" color="secondary" onPress={onClose} />
-                </View>
-                <ScrollView
-                  className="grow-0"
-                  contentContainerClassName="gap-3 px-4"
-                  keyboardShouldPersistTaps="handled"
+                <Dialog.Content
+                  className="shrink rounded-t-3xl border border-b-0 border-border bg-bar"
+                  style={{
+                    maxHeight: height - topMargin,
+                    paddingBottom: insets.bottom + geometry.gutter,
+                  }}
                 >
-                  {description !== undefined && (
-                    <Dialog.Description asChild>
-                      <Text>{description}</Text>
-                    </Dialog.Description>
-                  )}
-                  {children}
-                </ScrollView>
-                {footer !== undefined && <View className="gap-2.5 px-4 pt-4">{footer}</View>}
-              </Dialog.Content>
-            </Animated.View>
-          </KeyboardAvoidingView>
-        </View>
-      </Dialog.Portal>
-    </Dialog.Root>
+                  <View className="flex-row items-center justify-between py-2 pl-4 pr-1.5">
+                    <Dialog.Title asChild>
+                      <Text variant="heading" className="shrink" numberOfLines={2}>
+                        {title}
+                      </Text>
+                    </Dialog.Title>
+                    <IconButton icon="x" label="Close" color="secondary" onPress={onClose} />
+                  </View>
+                  <ScrollView
+                    className="grow-0"
+                    contentContainerClassName="gap-3 px-4"
+                    keyboardShouldPersistTaps="handled"
+                  >
+                    {description !== undefined && (
+                      <Dialog.Description asChild>
+                        <Text>{description}</Text>
+                      </Dialog.Description>
+                    )}
+                    {children}
+                  </ScrollView>
+                  {footer !== undefined && <View className="gap-2.5 px-4 pt-4">{footer}</View>}
+                </Dialog.Content>
+              </Animated.View>
+            </KeyboardAvoidingView>
+          </View>
+        </Dialog.Portal>
+      </Dialog.Root>
+    </ScreenFocusGate>
   );
 }
