@@ -35,13 +35,9 @@ export function LiveScreen({
   if (hasBarometer === undefined) return <LiveFallback hasFailed={isError} onRetry={refetch} />;
   if (!hasBarometer) return <SensorUnavailable />;
   if (referenceClimbId === undefined) {
-    return <SetupForm reference={null} onReferenceClear={clearReference} />;
+    return <SetupForm reference={null} onStart={clearReference} />;
   }
   return (
-    <ReferenceSetup
-      key={referenceClimbId}
-      climbId={referenceClimbId}
-      onReferenceClear={clearReference}
-    />
+    <ReferenceSetup key={referenceClimbId} climbId={referenceClimbId} onStart={clearReference} />
   );
 }

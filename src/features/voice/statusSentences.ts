@@ -98,12 +98,13 @@ const ITEM_DESCRIBERS: Record<VoiceItem, ItemDescriber> = {
     caloriesKcal === null ? [] : [formatSpokenCount(Math.round(caloriesKcal), "calorie")],
 };
 
-/** Falls back to the state where no chosen item is known, so that a button press is answered. */
+/** The state is always spoken during a pause, and where no chosen item is known. */
 export function composeStatus(
   report: StatusReport,
   { voiceItems, units }: Pick<Settings, "voiceItems" | "units">,
 ): string {
-  const sentences = VOICE_ITEMS.filter((item) => voiceItems.includes(item)).flatMap((item) =>
+  const chosenItems = report.climb.status === "paused" ? ["state", ...voiceItems] : voiceItems;
+  const sentences = VOICE_ITEMS.filter((item) => chosenItems.includes(item)).flatMap((item) =>
     ITEM_DESCRIBERS[item](report, units),
   );
   return `${sentences.join(". ") || describeState(report)}.`;

@@ -8,13 +8,13 @@ import { SetupForm } from "./SetupForm";
 
 interface ReferenceSetupProps {
   climbId: string;
-  onReferenceClear: () => void;
+  onStart: () => void;
 }
 
 /** The setup filled from a past climb. It is the usual setup once that climb is deleted. */
-export function ReferenceSetup({ climbId, onReferenceClear }: ReferenceSetupProps): ReactNode {
+export function ReferenceSetup({ climbId, onStart }: ReferenceSetupProps): ReactNode {
   const { data: record, isError, refetch } = useClimbRecord(climbId);
   const reference = useMemo(() => record && createReferenceRoute(record), [record]);
   if (reference === undefined) return <LiveFallback hasFailed={isError} onRetry={refetch} />;
-  return <SetupForm reference={reference} onReferenceClear={onReferenceClear} />;
+  return <SetupForm reference={reference} onStart={onStart} />;
 }

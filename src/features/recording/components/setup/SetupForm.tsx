@@ -30,11 +30,10 @@ import { SensorStatusPill } from "./SensorStatusPill";
 
 interface SetupFormProps {
   reference: ReferenceRoute | null;
-  /** Called when `reference` is removed, and when a recording has taken its copy. */
-  onReferenceClear: () => void;
+  onStart: () => void;
 }
 
-export function SetupForm({ reference, onReferenceClear }: SetupFormProps): ReactNode {
+export function SetupForm({ reference, onStart }: SetupFormProps): ReactNode {
   const { clock } = useServices();
   const controller = useRecordingController();
   const settings = useSettings();
@@ -45,17 +44,19 @@ export function SetupForm({ reference, onReferenceClear }: SetupFormProps): Reac
     (state) => state.phase === "idle" && state.hasReachedLimit,
   );
   const [edits, setEdits] = useState<Partial<RouteSetup>>({});
+  const [isPlanRemoved, setIsPlanRemoved] = useState(false);
+  const referencePlan = reference && !isPlanRemoved ? reference.plan : null;
   const setup = { ...(reference?.setup ?? createInitialSetup(settings, presets)), ...edits };
 
   const permissions = useStartPermissions(() => {
     const { rappelRigging, ...lastRouteSetup } = setup;
     controller.startRecording({
       setup,
-      referencePlan: reference?.plan ?? null,
+      referencePlan,
       pressuresBeforeStartHpa: getLatestPressures(),
     });
     updateSettings({ lastRouteSetup });
-    onReferenceClear();
+    onStart();
   });
 
   function changeSetup(changes: Partial<RouteSetup>): void {
@@ -100,8 +101,8 @@ export function SetupForm({ reference, onReferenceClear }: SetupFormProps): Reac
       />
       <RouteTypeField setup={setup} presets={presets} onChange={changeSetup} />
       <RopeSetupRows setup={setup} onChange={changeSetup} />
-      {reference ? (
-        <ReferencePlanPanel plan={reference.plan} onRemove={onReferenceClear} />
+      {referencePlan ? (
+        <ReferencePlanPanel plan={referencePlan} onRemove={() => setIsPlanRemoved(true)} />
       ) : (
         <PlanFields setup={setup} onChange={changeSetup} />
       )}
