@@ -6,6 +6,7 @@ import { RowGroup } from "@/components/common/RowGroup";
 import { Screen } from "@/components/common/Screen";
 import { StackHeader } from "@/components/common/StackHeader";
 import { Button } from "@/components/ui/Button";
+import { useRecordingState } from "@/features/recording/hooks/useRecording";
 import { ButtonTestSheet } from "@/features/settings/components/ButtonTestSheet";
 import { VolumeKeyGroup } from "@/features/settings/components/VolumeKeyGroup";
 import { useSettings, useSettingsUpdate } from "@/features/settings/hooks/useSettings";
@@ -25,14 +26,16 @@ export function TriggerSetupScreen(): ReactNode {
   const { supportsVolumeKeys } = useServices().triggerSource;
   const settings = useSettings();
   const updateSettings = useSettingsUpdate();
+  // During a recording, a test press would mark a real pitch.
+  const isRecording = useRecordingState((state) => state.phase === "active");
   const [isTesting, setIsTesting] = useState(false);
   return (
     <Screen
       header={<StackHeader title="Buttons" />}
       footer={
         <Button
-          label="Test your button"
-          disabled={!settings.triggersEnabled}
+          label={isRecording ? "Test after this climb" : "Test your button"}
+          disabled={isRecording || !settings.triggersEnabled}
           onPress={() => setIsTesting(true)}
         />
       }

@@ -3,11 +3,15 @@ import type { DetectionSettings } from "@/features/tracking/types";
 
 import type { Settings } from "./types";
 
+/** Covers the rounding of a speed that is typed in ft/min. */
+const THRESHOLD_TOLERANCE = 0.0003;
+
 /** Returns the preset whose thresholds all equal those of `settings`, or `custom`. */
 export function findStylePreset(settings: DetectionSettings): Settings["stylePreset"] {
   const presetName = STYLE_PRESET_NAMES.find((name) =>
     Object.entries(STYLE_PRESETS[name]).every(
-      ([key, value]) => settings[key as keyof DetectionSettings] === value,
+      ([key, value]) =>
+        Math.abs(Number(settings[key as keyof DetectionSettings]) - value) < THRESHOLD_TOLERANCE,
     ),
   );
   return presetName ?? "custom";

@@ -16,14 +16,9 @@ import { createNumberSchema, formatNumberInput } from "@/lib/numberInput";
 
 import { useRoutePresetDeletion, useRoutePresetSave } from "../hooks/useRoutePresets";
 import { useSettings } from "../hooks/useSettings";
+import { nameSchema } from "../nameSchema";
 import { getNumberRules } from "../numberRules";
 import type { RoutePresetDraft } from "../types";
-
-const nameSchema = z
-  .string()
-  .trim()
-  .min(1, "Enter a name")
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
 
 interface RoutePresetSheetProps {
   preset: RoutePresetDraft;

@@ -1,8 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { useEffect } from "react";
-import { AppState } from "react-native";
 import { toast } from "sonner-native";
 
+import { useIsForeground } from "@/lib/useIsForeground";
 import { useServices } from "@/services/ServicesContext";
 
 import { settingsQueryKeys } from "../queryKeys";
@@ -17,6 +16,8 @@ export function useAccessibilityService(): AccessibilityService {
   const { data: isEnabled = false, refetch } = useQuery({
     queryKey: settingsQueryKeys.accessibilityService,
     queryFn: () => triggerSource.isAccessibilityServiceEnabled(),
+    // The user changes the setting in another app, so each return to the foreground refetches it.
+    enabled: useIsForeground(),
     staleTime: 0,
   });
   const { mutate } = useMutation({
@@ -28,12 +29,6 @@ export function useAccessibilityService(): AccessibilityService {
         description: "Open Settings, then Accessibility, and look for Halfrope volume button.",
       }),
   });
-
-  // The user changes the setting in another app.
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", () => void refetch());
-    return () => subscription.remove();
-  }, [refetch]);
 
   return { isEnabled, openSystemSettings: () => mutate() };
 }
