@@ -3,7 +3,7 @@ import type { RunKind, TrackerConfig } from "../trackerTypes";
 import { getNetHeight, getProgress, type Movement, type Point } from "./movement";
 
 /** Movement outside a run that nets less is rest. */
-export const MIN_RUN_HEIGHT_M = 4;
+const MIN_RUN_HEIGHT_M = 4;
 /** A shorter movement against a run is a fall in a pitch, or a re-ascent in a rappel. */
 const MAX_FALL_M = 8;
 /** A return to within this height of a run's start ends the run. */
