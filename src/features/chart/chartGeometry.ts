@@ -8,7 +8,7 @@ import type { AxisTick, ChartLayout } from "./chartLayout";
 import { decimateHeights } from "./decimateHeights";
 import { calculateHeightDomain } from "./heightDomain";
 import { createSeries, SERIES_LABELS, type SeriesName } from "./secondarySeries";
-import { createAreaPath, createStatePaths, type StatePaths } from "./svgPaths";
+import { createAreaPath, createStatePaths, projectProfile, type StatePaths } from "./svgPaths";
 import { createTimeTicks } from "./timeTicks";
 
 /** Height of one subplot, its title included. */
@@ -68,7 +68,7 @@ function createHeightGeometry(
   const profile = decimateHeights(timeline, visibleSpan, plot.width);
   const domainM = calculateHeightDomain(profile);
   const toY = scaleLinear(domainM, [bottom, plot.top]);
-  const points = profile.map(({ t, heightM, type }) => ({ x: toX(t), y: toY(heightM), type }));
+  const points = projectProfile(profile, toX, toY);
 
   const unit = LENGTH_UNITS[units];
   const ticks = scaleLinear()

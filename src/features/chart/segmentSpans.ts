@@ -1,9 +1,9 @@
-import { bisector } from "d3-array";
+import { bisector, greatest } from "d3-array";
 
 import { calculateOverlap, type TimeSpan } from "@/features/tracking/figures/logEntries";
 import type { Segment } from "@/features/tracking/types";
 
-const endBisector = bisector((segment: Segment) => segment.endT);
+const endBisector = bisector((segment: Segment, t: number) => segment.endT - t);
 
 function listOverlappingSegments(segments: readonly Segment[], span: TimeSpan): Segment[] {
   const startIndex = endBisector.right(segments, span.startT);
@@ -14,17 +14,17 @@ function listOverlappingSegments(segments: readonly Segment[], span: TimeSpan): 
 
 /** Returns the segment with the largest height change inside `span`, or null in a gap. */
 export function findDominantSegment(segments: readonly Segment[], span: TimeSpan): Segment | null {
-  let dominant: Segment | null = null;
-  let largestChangeM = 0;
-  for (const segment of listOverlappingSegments(segments, span)) {
-    const share = calculateOverlap(segment, span) / Math.max(1, segment.endT - segment.startT);
-    const changeM = share * Math.abs(segment.endHeightM - segment.startHeightM);
-    if (dominant === null || changeM > largestChangeM) {
-      dominant = segment;
-      largestChangeM = changeM;
-    }
-  }
-  return dominant;
+  const candidates = listOverlappingSegments(segments, span);
+  const dominant =
+    candidates.length > 1
+      ? greatest(candidates, (segment) => estimateHeightChange(segment, span))
+      : candidates[0];
+  return dominant ?? null;
+}
+
+function estimateHeightChange(segment: Segment, span: TimeSpan): number {
+  const share = calculateOverlap(segment, span) / Math.max(1, segment.endT - segment.startT);
+  return share * Math.abs(segment.endHeightM - segment.startHeightM);
 }
 
 /** Returns the parts of `span` that segments cover. A gap under `minGapMs` splits no part. */

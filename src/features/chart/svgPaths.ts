@@ -1,6 +1,6 @@
 import { line } from "d3-shape";
 
-import type { SegmentType } from "@/features/tracking/types";
+import type { ProfilePoint, SegmentType } from "@/features/tracking/types";
 
 import { splitIntoStateRuns, type StatePoint } from "./stateRuns";
 
@@ -12,10 +12,36 @@ export interface PixelPoint extends StatePoint {
 /** SVG path data for each state. */
 export type StatePaths = Record<SegmentType, string>;
 
+/** A vertical deviation of fewer pixels than this is invisible. */
+const MIN_VISIBLE_DEVIATION = 0.5;
+
 const generateLine = line<PixelPoint>(
   (point) => point.x,
   (point) => point.y,
 ).digits(1);
+
+/** Converts `profile` to pixels, omitting the inner points of each horizontal part of one state. */
+export function projectProfile(
+  profile: readonly ProfilePoint[],
+  toX: (t: number) => number,
+  toY: (heightM: number) => number,
+): PixelPoint[] {
+  const toleranceM = MIN_VISIBLE_DEVIATION / Math.abs(toY(1) - toY(0));
+  const points: PixelPoint[] = [];
+  let previous: ProfilePoint | undefined;
+  profile.forEach((point, index) => {
+    const next = profile[index + 1];
+    const isRedundant =
+      next &&
+      previous?.type === point.type &&
+      Math.abs(point.heightM - previous.heightM) < toleranceM &&
+      Math.abs(next.heightM - previous.heightM) < toleranceM;
+    if (isRedundant) return;
+    points.push({ x: toX(point.t), y: toY(point.heightM), type: point.type });
+    previous = point;
+  });
+  return points;
+}
 
 export function createStatePaths(points: readonly PixelPoint[]): StatePaths {
   const paths = { climb: "", rappel: "", rest: "" };

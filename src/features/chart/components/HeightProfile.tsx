@@ -9,7 +9,7 @@ import type { ProfilePoint } from "@/features/tracking/types";
 import type { Size } from "../chartLayout";
 import { calculateHeightDomain } from "../heightDomain";
 import { useLayoutSize } from "../hooks/useLayoutSize";
-import { createAreaPath, createStatePaths } from "../svgPaths";
+import { createAreaPath, createStatePaths, projectProfile } from "../svgPaths";
 import { AreaFill } from "./AreaFill";
 import { MARKER_RADIUS, PositionMarker } from "./PositionMarker";
 import { SpanOverlay } from "./SpanOverlay";
@@ -64,7 +64,7 @@ function ProfileDrawing({
     [STROKE_WIDTH, size.width - inset],
   );
   const toY = scaleLinear(calculateHeightDomain(points), [size.height - inset, inset]);
-  const pixelPoints = points.map(({ t, heightM, type }) => ({ x: toX(t), y: toY(heightM), type }));
+  const pixelPoints = projectProfile(points, toX, toY);
   const endPoint = pixelPoints.at(-1);
   return (
     <View className="absolute">

@@ -13,18 +13,10 @@ import type { ChartZoom } from "./useChartZoom";
 const DRAG_THRESHOLD = 8;
 const LONG_PRESS_DURATION_MS = 300;
 
-/** A vertical drag fails the gesture, which leaves the touch to the surrounding scroll view. */
-const HORIZONTAL_DRAG_CONFIG: Record<"activeOffsetX" | "failOffsetY", [number, number]> = {
-  activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-  failOffsetY: [-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD],
-};
-
-/** Each callback sets React state, so none of them runs on the UI thread. */
-const JS_THREAD_CONFIG = { runOnJS: true, disableReanimated: true };
-
 /**
  * A tap or a drag selects a time, and a pinch zooms. Once zoomed, a drag pans, and a drag after a
- * long press selects. `width` is the width of the view that detects the gesture.
+ * long press selects. `width` is the width of the view that detects the gesture. Each callback
+ * sets React state, so none of them runs on the UI thread.
  */
 export function useChartGesture(
   width: number,
@@ -37,32 +29,39 @@ export function useChartGesture(
   const panChart = ({ changeX }: { changeX: number }): void => panBy(-changeX / width);
 
   const pinch = usePinchGesture({
-    ...JS_THREAD_CONFIG,
+    runOnJS: true,
+    disableReanimated: true,
     testID: "chart-pinch",
     onUpdate: ({ scaleChange, focalX }) => zoomBy(scaleChange, focalX / width),
   });
   const twoFingerDrag = usePanGesture({
-    ...JS_THREAD_CONFIG,
+    runOnJS: true,
+    disableReanimated: true,
     minPointers: 2,
     averageTouches: true,
     onUpdate: panChart,
   });
   const drag = usePanGesture({
-    ...JS_THREAD_CONFIG,
-    ...HORIZONTAL_DRAG_CONFIG,
+    runOnJS: true,
+    disableReanimated: true,
+    activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
+    // Leaves a vertical drag to the surrounding scroll view.
+    failOffsetY: [-2 * DRAG_THRESHOLD, 2 * DRAG_THRESHOLD],
     testID: "chart-drag",
     maxPointers: 1,
     onUpdate: isZoomed ? panChart : selectTime,
   });
   const longPressDrag = usePanGesture({
-    ...JS_THREAD_CONFIG,
+    runOnJS: true,
+    disableReanimated: true,
     maxPointers: 1,
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
     onActivate: selectTime,
     onUpdate: selectTime,
   });
   const tap = useTapGesture({
-    ...JS_THREAD_CONFIG,
+    runOnJS: true,
+    disableReanimated: true,
     testID: "chart-tap",
     maxDistance: DRAG_THRESHOLD,
     onActivate: selectTime,
