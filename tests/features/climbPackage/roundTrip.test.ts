@@ -1,7 +1,9 @@
 import * as fc from "fast-check";
 
-import { decodeGzippedPackage } from "@/features/climbPackage/decodePackage";
-import { encodeGzippedPackage } from "@/features/climbPackage/encodePackage";
+import { decodeGzippedPackage, decodePackage } from "@/features/climbPackage/decodePackage";
+import { encodeGzippedPackage, encodePackage } from "@/features/climbPackage/encodePackage";
+import { createShareRecord } from "@/features/climbPackage/shareRecord";
+import { DEFAULT_SETTINGS } from "@/features/settings/defaults";
 import {
   INPUT_RANGES,
   MAX_GRADE_LENGTH,
@@ -12,6 +14,8 @@ import { PRESSURE_RANGE_HPA } from "@/features/tracking/pressure";
 import { PITCH_ROLES, RAPPEL_RIGGINGS, ROUTE_TYPES } from "@/features/tracking/types";
 import { buildScenario } from "@dev/scenarios/buildTrace";
 import { createClimbRecord } from "@dev/scenarios/createClimbRecord";
+
+import { editHistoryArbitrary } from "../editing/editCommands";
 
 function createNumberArbitrary(range) {
   return fc.double({ ...range, noNaN: true });
@@ -69,6 +73,19 @@ test("any recording, with any setup and annotations, survives a round trip", asy
     fc.asyncProperty(climbArbitrary, readingsArbitrary, async (climb, readings) => {
       const record = createClimbRecord({ ...buildScenario([]), readings }, climb);
       expect(await decodeGzippedPackage(await encodeGzippedPackage(record))).toEqual(record);
+    }),
+    { seed: 1, numRuns: 100 },
+  );
+});
+
+test.each([
+  ["cloud save", (record) => record],
+  ["share", (record) => createShareRecord(record, DEFAULT_SETTINGS)],
+])("the %s of a climb survives a round trip after any edits", async (_name, prepareRecord) => {
+  await fc.assert(
+    fc.asyncProperty(editHistoryArbitrary, async (history) => {
+      const record = await prepareRecord(history.record);
+      expect(await decodePackage(await encodePackage(record))).toEqual(record);
     }),
     { seed: 1, numRuns: 100 },
   );

@@ -6,10 +6,10 @@ import { Sheet } from "@/components/ui/Sheet";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import type { ClimbRecord } from "@/features/tracking/types";
 
-import { useFileExport } from "../hooks/useFileExport";
-import { useHasTrack } from "../hooks/useHasTrack";
 import { ExportStatus } from "./ExportStatus";
 import { PrivacySwitches } from "./PrivacySwitches";
+import { useFileExport } from "../hooks/useFileExport";
+import { useHasTrack } from "../hooks/useHasTrack";
 
 interface ExportSheetProps {
   record: ClimbRecord;

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { Notice } from "@/components/common/Notice";
 import { describePackageError, PackageError } from "@/features/climbPackage/packageError";
 
-import type { FileExport } from "../hooks/useFileExport";
 import { LabeledProgress } from "./LabeledProgress";
+import type { FileExport } from "../hooks/useFileExport";
 
 /** Shows the progress or the error of `fileExport`, and otherwise nothing. */
 export function ExportStatus({ fileExport }: { fileExport: FileExport }): ReactNode {

@@ -4,10 +4,10 @@ import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
 import type { ClimbRecord } from "@/features/tracking/types";
 
-import { useFileExport } from "../hooks/useFileExport";
-import { useHasTrack } from "../hooks/useHasTrack";
 import { ExportStatus } from "./ExportStatus";
 import { PrivacySwitches } from "./PrivacySwitches";
+import { useFileExport } from "../hooks/useFileExport";
+import { useHasTrack } from "../hooks/useHasTrack";
 
 interface ShareSheetProps {
   record: ClimbRecord;

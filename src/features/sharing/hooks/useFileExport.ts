@@ -6,8 +6,8 @@ import type { ClimbRecord } from "@/features/tracking/types";
 import type { OutgoingFile } from "@/services/fileTransfer/fileTransfer";
 import { useServices } from "@/services/ServicesContext";
 
-import { createExportFile, type ExportFormat } from "../exports/exportFile";
 import { useProgressMutation } from "./useProgressMutation";
+import { createExportFile, type ExportFormat } from "../exports/exportFile";
 
 export interface FileExport {
   exportFile: (format: ExportFormat) => void;
