@@ -1,0 +1,56 @@
+import type { Share } from "@/services/cloud/cloudClient";
+
+export interface CloudAccount {
+  /** 32 lowercase hexadecimal characters. */
+  key: string;
+  /** False for a typed key. The app never registers one, so a typo can't create an account. */
+  isGenerated: boolean;
+  /** True once the user has typed the key, or was asked to keep it. */
+  isAcknowledged: boolean;
+}
+
+/** The last version that the phone and the cloud both had. */
+export interface SyncedVersion {
+  syncedEtag: string;
+  syncedLocalRevision: number;
+  syncedCloudRevision: number;
+}
+
+/** The `synced` fields are null until the first sync. */
+export interface SyncState {
+  climbId: string;
+  syncedEtag: string | null;
+  syncedCloudRevision: number | null;
+  syncedAt: string | null;
+  /** ETags of the uploads since the last sync. The server may have stored any of them. */
+  unconfirmedEtags: string[];
+  /** True if the climb was edited since the last sync, or has never been synced. */
+  isUploadPending: boolean;
+}
+
+/** `phone` keeps the cloud copy. `cloud` is a pending deletion of the cloud copy. */
+export type DeletionScope = "phone" | "cloud";
+
+export interface Tombstone {
+  climbId: string;
+  scope: DeletionScope;
+  /** The versions that this phone had. No other version may be deleted. */
+  knownEtags: string[];
+}
+
+export interface StoredShare extends Share {
+  climbId: string;
+  /** The owner of the share, which can still revoke it after the phone's key changes. */
+  accountKey: string;
+  isRevocationPending: boolean;
+}
+
+export type SyncNoticeKind = "conflict" | "deletionRefused";
+
+/** An outcome of a sync that is shown until the user dismisses it. */
+export interface SyncNotice {
+  climbId: string;
+  kind: SyncNoticeKind;
+  /** The name of the copy after a conflict, and of the cloud version after a refused deletion. */
+  climbName: string;
+}
