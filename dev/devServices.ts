@@ -7,6 +7,7 @@ import { createExpoDatabaseDriver } from "@/services/database/expoDatabaseDriver
 import { expoFileTransfer } from "@/services/fileTransfer/expoFileTransfer";
 import { expoRandomSource } from "@/services/random/expoRandomSource";
 
+import { devCloudClient } from "./devCloud";
 import { createBrowserFileTransfer } from "./fakes/browserFileTransfer";
 import { createFakeClock } from "./fakes/fakeClock";
 import { createFakeDevice } from "./fakes/fakeDevice";
@@ -14,6 +15,7 @@ import { createFakeDevice } from "./fakes/fakeDevice";
 export const devServices = {
   ...createFakeDevice(createFakeClock(Date.now(), -new Date().getTimezoneOffset())),
   clipboard: expoClipboard,
+  cloudClient: devCloudClient,
   databaseDriver: createExpoDatabaseDriver("halfrope-dev.db"),
   fileTransfer: Platform.OS === "web" ? createBrowserFileTransfer() : expoFileTransfer,
   randomSource: expoRandomSource,

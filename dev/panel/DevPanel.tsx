@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Sheet } from "@/components/ui/Sheet";
 
+import { CloudControls } from "./CloudControls";
 import { DataControls } from "./DataControls";
 import { ScenarioControls } from "./ScenarioControls";
 import { SensorControls } from "./SensorControls";
@@ -26,6 +27,7 @@ function DevControls(): ReactNode {
       <DataControls />
       <VoiceControls />
       <SensorControls />
+      <CloudControls />
     </>
   );
 }

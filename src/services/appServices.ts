@@ -1,6 +1,7 @@
 import type { AudioOutput } from "./audio/audioOutput";
 import type { Clipboard } from "./clipboard/clipboard";
 import type { Clock } from "./clock/clock";
+import type { CloudClient } from "./cloud/cloudClient";
 import type { DatabaseDriver } from "./database/databaseDriver";
 import type { FileTransfer } from "./fileTransfer/fileTransfer";
 import type { Haptics } from "./haptics/haptics";
@@ -18,6 +19,8 @@ export interface AppServices {
   audioOutput: AudioOutput;
   clipboard: Clipboard;
   clock: Clock;
+  /** Null in a build without a server address. */
+  cloudClient: CloudClient | null;
   databaseDriver: DatabaseDriver;
   fileTransfer: FileTransfer;
   haptics: Haptics;

@@ -4,6 +4,8 @@ import { TrackPlot } from "@/features/map/components/TrackPlot";
 
 import type { AppServices } from "./appServices";
 import { expoClipboard } from "./clipboard/expoClipboard";
+import { calculateSha256 } from "./cloud/expoSha256";
+import { createHttpCloudClient } from "./cloud/httpCloudClient";
 import { createExpoDatabaseDriver } from "./database/expoDatabaseDriver";
 import { expoFileTransfer } from "./fileTransfer/expoFileTransfer";
 import { expoHaptics } from "./haptics/expoHaptics";
@@ -14,12 +16,15 @@ import { createAndroidServices, createIosServices } from "./platformServices";
 import { expoRandomSource } from "./random/expoRandomSource";
 import { createExpoTiltSource } from "./tilt/expoTiltSource";
 
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+
 const platformServices =
   Platform.OS === "android" ? createAndroidServices(Platform.Version) : createIosServices();
 
 export const deviceServices: AppServices = {
   ...platformServices,
   clipboard: expoClipboard,
+  cloudClient: apiUrl ? createHttpCloudClient(apiUrl, calculateSha256) : null,
   databaseDriver: createExpoDatabaseDriver("halfrope.db"),
   fileTransfer: expoFileTransfer,
   haptics: expoHaptics,
