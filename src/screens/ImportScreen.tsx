@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, type ReactNode } from "react";
 
+import { LabeledProgress } from "@/components/common/LabeledProgress";
 import { Notice } from "@/components/common/Notice";
 import { ButtonRow } from "@/components/common/Row";
 import { RowGroup } from "@/components/common/RowGroup";
 import { Screen } from "@/components/common/Screen";
 import { StackHeader } from "@/components/common/StackHeader";
 import { Panel } from "@/components/ui/Panel";
-import { LabeledProgress } from "@/features/sharing/components/LabeledProgress";
 import { useClimbImport } from "@/features/sharing/hooks/useClimbImport";
 import type { StackScreenProps } from "@/navigation/types";
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
+import { LabeledProgress } from "@/components/common/LabeledProgress";
 import { Notice } from "@/components/common/Notice";
 import { describePackageError, PackageError } from "@/features/climbPackage/packageError";
 
-import { LabeledProgress } from "./LabeledProgress";
 import type { FileExport } from "../hooks/useFileExport";
 
 /** Shows the progress or the error of `fileExport`, and otherwise nothing. */

@@ -6,13 +6,13 @@ import { decodePackage } from "@/features/climbPackage/decodePackage";
 import { scaleProgress, type ProgressListener } from "@/features/climbPackage/slices";
 import { climbQueryKeys } from "@/features/climbs/queryKeys";
 import type { ClimbRecord } from "@/features/tracking/types";
+import { useProgressMutation } from "@/lib/useProgressMutation";
 import { useServices } from "@/services/ServicesContext";
 
 import { describeImportError, OUTCOME_MESSAGES, type ImportFailure } from "../importMessages";
 import type { ImportSource } from "../importSource";
 import { readPackageFile } from "../readPackageFile";
 import { storeSharedClimb, type ImportOutcome } from "../sharedClimbs";
-import { useProgressMutation } from "./useProgressMutation";
 
 interface ImportResult {
   climbId: string;

@@ -5,9 +5,8 @@ import { climbQueryKeys } from "@/features/climbs/queryKeys";
 import { insertClimbRecord } from "@/features/climbs/repositories/climbRepository";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import type { ClimbRecord } from "@/features/tracking/types";
+import { useProgressMutation, type ProgressMutation } from "@/lib/useProgressMutation";
 import { useServices } from "@/services/ServicesContext";
-
-import { useProgressMutation, type ProgressMutation } from "./useProgressMutation";
 
 /** Stores a partner's climb again as the user's own, with their body weight. Returns the new id. */
 export function useCopySave(): ProgressMutation<string, ClimbRecord> {

@@ -3,10 +3,10 @@ import { useMutation } from "@tanstack/react-query";
 import { useDatabase } from "@/db/DatabaseContext";
 import { loadSettings } from "@/features/settings/repositories/settingsRepository";
 import type { ClimbRecord } from "@/features/tracking/types";
+import { useProgressMutation } from "@/lib/useProgressMutation";
 import type { OutgoingFile } from "@/services/fileTransfer/fileTransfer";
 import { useServices } from "@/services/ServicesContext";
 
-import { useProgressMutation } from "./useProgressMutation";
 import { createExportFile, type ExportFormat } from "../exports/exportFile";
 
 export interface FileExport {
