@@ -54,7 +54,7 @@ export function ClimbDetailScreen({
 
   const footer = (
     <>
-      <View className="flex-row gap-1">
+      <View className="-mx-4 -mt-2 flex-row gap-1 border-t border-border px-4 pt-1.5">
         {!climb.sharedFrom && (
           <ActionButton
             icon="edit-2"

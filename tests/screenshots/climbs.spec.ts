@@ -51,7 +51,7 @@ for (const units of ["metric", "imperial"]) {
     await page.getByText("Sunny Wall").waitFor();
     await captureScreen(page, `climbs-list-${units}`);
 
-    await pressButton(page, /^Logbook/);
+    await pressButton(page, /^This year/);
     await captureScreen(page, `logbook-${units}`);
     await page.getByText("Most pitches").scrollIntoViewIfNeeded();
     await captureScreen(page, `logbook-records-${units}`);

@@ -61,7 +61,7 @@ test("listing 1,000 climbs and opening their logbook reads no sample or segment 
   }));
 
   await openClimbList({ services, records });
-  await pressButton("Logbook. This year: 5,000 m, 1,000 pitches, 0 rappels");
+  await pressButton(/^This year: 5,000 m/);
 
   expect(queries.filter((sql) => /"samples"|"segments"/.test(sql))).toEqual([]);
 });

@@ -15,7 +15,7 @@ const RECORDS = [
 async function openLogbook(records = RECORDS) {
   await renderApp({ records });
   await openTab("Climbs");
-  await pressButton(/^Logbook/);
+  await pressButton(/^This year/);
 }
 
 test("opens on the current year", async () => {
@@ -35,7 +35,7 @@ test("shows an earlier year on request", async () => {
 test("a record opens its climb", async () => {
   await openLogbook();
 
-  await pressButton("Biggest day, 50 m, 13 Jun 2026 · Raven Slab");
+  await pressButton(/^Biggest day/);
 
   expect(screen.getByRole("heading", { name: "Raven Slab" })).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import { Panel } from "@/components/ui/Panel";
 import { useCurrentYear } from "@/features/climbs/hooks/useCurrentYear";
 import type { ClimbOverview } from "@/features/climbs/types";
 import { useSettings } from "@/features/settings/hooks/useSettings";
-import { formatCount, formatLength, formatLengthValue, formatNumber } from "@/lib/formatNumber";
+import { formatLengthValue, formatNumber } from "@/lib/formatNumber";
 import { LENGTH_UNITS } from "@/lib/units";
 
 import { calculateYearTotals } from "../yearTotals";
@@ -24,20 +24,15 @@ export function YearTotalsButton({ overviews, onPress }: YearTotalsButtonProps):
     () => calculateYearTotals(overviews, year),
     [overviews, year],
   );
-  const spokenTotals = [
-    formatLength(ascentHeightM, units),
-    formatCount(pitchCount, "pitch", "pitches"),
-    formatCount(rappelCount, "rappel"),
-  ];
 
   return (
     <Pressable
       role="button"
-      aria-label={`Logbook. This year: ${spokenTotals.join(", ")}`}
+      accessibilityHint="Opens your logbook"
       onPress={onPress}
       className="active:opacity-70"
     >
-      <Panel aria-hidden className="flex-row items-center gap-4 py-3 pr-2.5">
+      <Panel className="flex-row items-center gap-4 py-3 pr-2.5">
         <View className="flex-1 flex-row flex-wrap justify-between gap-2">
           <Figure
             label="This year"

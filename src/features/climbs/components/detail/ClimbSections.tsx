@@ -30,7 +30,7 @@ type Section = (typeof SECTION_OPTIONS)[number]["value"];
 
 interface ClimbSectionsProps {
   overview: ClimbOverview;
-  /** Shown below the title. */
+  /** Shown at the top of the overview. */
   notice: ReactNode;
 }
 
@@ -69,9 +69,9 @@ export function ClimbSections({ overview, notice }: ClimbSectionsProps): ReactNo
 
   function renderSection(): ReactNode {
     if (section === "overview")
-      return <OverviewSection overview={overview} chart={renderChart()} />;
+      return <OverviewSection overview={overview} notice={notice} chart={renderChart()} />;
     if (!timeline) return <ClimbQueryFallback query={recordQuery} />;
-    if (section === "map") return <ClimbMap timeline={timeline} className="aspect-square" />;
+    if (section === "map") return <ClimbMap timeline={timeline} className="aspect-[0.9]" />;
     return <LogFilters filter={filter} hasMatches={logItems.length > 0} onChange={changeFilter} />;
   }
 
@@ -82,7 +82,6 @@ export function ClimbSections({ overview, notice }: ClimbSectionsProps): ReactNo
         ListHeaderComponent={
           <View className="gap-3 px-4 pb-3">
             <ClimbTitle overview={overview} />
-            {notice}
             <SegmentedControl
               label="Section"
               options={SECTION_OPTIONS}

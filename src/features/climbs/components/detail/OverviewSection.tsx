@@ -9,15 +9,19 @@ import { HeadlineFigures } from "./HeadlineFigures";
 import { SummaryPanels } from "./SummaryPanels";
 import { TimeSplit } from "./TimeSplit";
 
+const DRIFT_MESSAGE = "Over a long day, weather can shift the heights by several metres.";
+
 interface OverviewSectionProps {
   overview: ClimbOverview;
+  notice: ReactNode;
   chart: ReactNode;
 }
 
-export function OverviewSection({ overview, chart }: OverviewSectionProps): ReactNode {
+export function OverviewSection({ overview, notice, chart }: OverviewSectionProps): ReactNode {
   const { climb, summary } = overview;
   return (
     <>
+      {notice}
       <HeadlineFigures summary={summary} />
       {chart}
       <TimeSplit summary={summary} />
@@ -32,7 +36,9 @@ export function OverviewSection({ overview, chart }: OverviewSectionProps): Reac
         <Notice
           icon="wind"
           title="Drift may reduce accuracy"
-          message="The weather changes the air pressure over a long day. You can correct for it in Edit."
+          message={
+            climb.sharedFrom ? DRIFT_MESSAGE : `${DRIFT_MESSAGE} You can correct that in Edit.`
+          }
         />
       )}
     </>

@@ -51,7 +51,8 @@ export function PitchDetailsSheet({ record, pitch, onClose }: PitchDetailsSheetP
         control={control}
         name="grade"
         label="Grade"
-        placeholder="5.10a, 6a, VI+"
+        placeholder="For example 5.10a or 6a"
+        inputClassName="font-sans"
         autoCapitalize="none"
         autoCorrect={false}
       />
