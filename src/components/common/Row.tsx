@@ -42,12 +42,12 @@ interface ButtonRowProps extends RowProps {
   onPress: () => void;
 }
 
-/** Its accessible name is `label`, then `value` and `description` where set, joined by commas. */
+/** Its accessible name is `label`, then `description` and `value` where set, joined by commas. */
 export function ButtonRow({ disabled = false, onPress, ...props }: ButtonRowProps): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={[props.label, props.value, props.description].filter(Boolean).join(", ")}
+      aria-label={[props.label, props.description, props.value].filter(Boolean).join(", ")}
       disabled={disabled}
       onPress={onPress}
       className={mergeClassNames("active:opacity-60", disabled && "opacity-60")}

@@ -58,7 +58,9 @@ export function ConfirmationDialog({
                     isBusy={isBusy}
                     onPress={onConfirm}
                   />
-                  <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+                  <AlertDialog.Cancel asChild>
+                  <Button label={cancelLabel} variant="secondary" />
+                </AlertDialog.Cancel>
                 </View>
               </AlertDialog.Content>
             </ScrollView>
