@@ -62,6 +62,42 @@ CREATE TABLE `summaries` (
 	FOREIGN KEY (`climb_id`) REFERENCES `climbs`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `cloud_accounts` (
+	`key` text PRIMARY KEY NOT NULL,
+	`is_generated` integer NOT NULL,
+	`is_acknowledged` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `shares` (
+	`code` text PRIMARY KEY NOT NULL,
+	`climb_id` text NOT NULL,
+	`account_key` text NOT NULL,
+	`expires_at` text NOT NULL,
+	`is_revocation_pending` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sync_notices` (
+	`climb_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`climb_name` text NOT NULL,
+	PRIMARY KEY(`climb_id`, `kind`)
+);
+--> statement-breakpoint
+CREATE TABLE `sync_states` (
+	`climb_id` text PRIMARY KEY NOT NULL,
+	`synced_etag` text,
+	`synced_local_revision` integer,
+	`synced_cloud_revision` integer,
+	`unconfirmed_etags` text NOT NULL,
+	FOREIGN KEY (`climb_id`) REFERENCES `climbs`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `tombstones` (
+	`climb_id` text PRIMARY KEY NOT NULL,
+	`scope` text NOT NULL,
+	`known_etags` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `recordings` (
 	`climb_id` text PRIMARY KEY NOT NULL,
 	`pause_times` text NOT NULL,
