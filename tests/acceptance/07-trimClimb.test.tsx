@@ -17,8 +17,8 @@ test("trimming 2 min from the end of a 10-minute climb saves 8 min as revision 2
   const { loadStoredRecord } = await openEditor(record);
 
   await pressButton(/^Trim/);
-  await pressButton("End 1 minute earlier");
-  await pressButton("End 1 minute earlier");
+  await pressButton("End −1 min");
+  await pressButton("End −1 min");
   await pressButton("Done");
   await pressButton("Save");
 

@@ -1,3 +1,4 @@
+import { formatEntryTitle } from "@/features/climbs/logItems";
 import { measureGroup } from "@/features/tracking/figures/logEntries";
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 import { formatTimer } from "@/lib/formatDuration";
@@ -6,8 +7,6 @@ import type { UnitSystem } from "@/lib/units";
 
 import type { EditTarget } from "./editTargets";
 
-const ENTRY_KIND_LABELS = { pitch: "Pitch", rappel: "Rappel", rest: "Rest" } as const;
-
 export const EDGE_LABELS = { startT: "Start", endT: "End" } as const;
 
 /** Returns `pitch`, `rappel`, `rest` or `segment`. */
@@ -15,12 +14,12 @@ export function getTargetNoun({ level, entry }: EditTarget): string {
   return level === "entry" ? entry.kind : "segment";
 }
 
-/** Formats as `Pitch 3` or `Pitch 3, segment 2 of 5`. */
+/** Formats as `Pitch 3` or `Pitch 3, segment 2`. */
 export function formatTargetTitle({ level, entry, segments }: EditTarget): string {
-  const entryTitle = `${ENTRY_KIND_LABELS[entry.kind]} ${entry.number}`;
+  const entryTitle = formatEntryTitle(entry);
   if (level === "entry") return entryTitle;
   const index = entry.segments.findIndex((segment) => segment === segments[0]);
-  return `${entryTitle}, segment ${index + 1} of ${entry.segments.length}`;
+  return `${entryTitle}, segment ${index + 1}`;
 }
 
 /** Formats as `1:28:05 to 1:55:40 · +44.5 m`. */

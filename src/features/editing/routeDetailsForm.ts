@@ -1,7 +1,7 @@
 import { z } from "zod";
 
+import { nameSchema } from "@/features/settings/nameSchema";
 import { getNumberRules } from "@/features/settings/numberRules";
-import { MAX_NAME_LENGTH } from "@/features/tracking/limits";
 import { RAPPEL_RIGGINGS, ROUTE_TYPES, type RouteSetup } from "@/features/tracking/types";
 import {
   createNumberSchema,
@@ -20,11 +20,7 @@ export function createRouteDetailsSchema(
 ): z.ZodType<RouteDetails, RouteDetailsInput> {
   const rules = getNumberRules(units);
   return z.object({
-    name: z
-      .string()
-      .trim()
-      .min(1, "Enter a name")
-      .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`),
+    name: nameSchema,
     routeType: z.enum(ROUTE_TYPES),
     rappelRigging: z.enum(RAPPEL_RIGGINGS),
     ropeLengthM: createNumberSchema(rules.ropeLengthM, stored.ropeLengthM),

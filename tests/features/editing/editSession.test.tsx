@@ -78,7 +78,7 @@ describe("a climb of", () => {
   test("3 seconds trims to no less than 1 s", async () => {
     await openEditor(buildSegmentedRecord([["rest", 3, 0]]));
     await pressButton(/^Trim/);
-    await pressButton("End 1 minute earlier");
+    await pressButton("End −1 min");
     await pressButton("Done");
     await pressButton("Save");
     expect(await screen.findByLabelText("Duration: 1 s")).toBeOnTheScreen();
@@ -106,7 +106,7 @@ describe("a climb of", () => {
       ]),
     );
     await pressButton(/^Trim/);
-    await pressButton("Start 1 minute later");
+    await pressButton("Start +1 min");
     await pressButton("Done");
     await pressButton("Save");
     expect(await screen.findByLabelText("Duration: 71h 59m")).toBeOnTheScreen();

@@ -100,7 +100,7 @@ function DraftTotals({ timeline }: { timeline: ClimbTimeline }): ReactNode {
     `${formatLength(descentDistanceM, units)} down`,
   ];
   return (
-    <Text variant="detail" color="muted" aria-live="polite" className="text-center">
+    <Text variant="detail" color="muted" className="text-center">
       {totals.join(" · ")}
     </Text>
   );

@@ -88,7 +88,7 @@ export function EdgeHandle({
         >
           <View
             className={mergeClassNames(
-              "h-11 w-3.5 items-center justify-center rounded-full",
+              "h-11 w-3 items-center justify-center rounded-full",
               isPressed ? "bg-accent" : "bg-foreground",
             )}
             style={{ left: -shiftX }}

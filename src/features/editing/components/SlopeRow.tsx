@@ -41,6 +41,11 @@ export function SlopeRow({
     action();
   }
 
+  // An unchanged value must not become an override, which a later climb slope would not affect.
+  function submitTypedSlope(typedSlopeDeg: number): void {
+    if (typedSlopeDeg !== slopeDeg) onChange(typedSlopeDeg);
+  }
+
   return (
     <>
       <ButtonRow
@@ -56,7 +61,7 @@ export function SlopeRow({
           label="Slope"
           rule={rule}
           value={slopeDeg}
-          onSubmit={onChange}
+          onSubmit={submitTypedSlope}
           onClose={() => setIsSheetOpen(false)}
         >
           <RowGroup>

@@ -8,6 +8,9 @@ import { clamp } from "@/lib/clamp";
 import { SPAN_EDGES, type AdjustableSpan } from "../timeRanges";
 import { EdgeHandle } from "./EdgeHandle";
 
+/** Keeps the frame off a line that runs along the top or the bottom of the plot. */
+const FRAME_MARGIN = 5;
+
 interface SpanHandlesProps extends AdjustableSpan {
   layout: ChartLayout;
   /** Receives the span at the end of a drag, after the last `onChange`. */
@@ -27,10 +30,18 @@ export function SpanHandles(props: SpanHandlesProps): ReactNode {
   );
   return (
     <>
-      <View className="absolute flex-row" style={{ ...plot, pointerEvents: "none" }}>
-        <View className="bg-panel/70" style={{ width: toPlotX(span.startT) }} />
+      <View
+        className="absolute flex-row"
+        style={{
+          ...plot,
+          top: plot.top - FRAME_MARGIN,
+          height: plot.height + 2 * FRAME_MARGIN,
+          pointerEvents: "none",
+        }}
+      >
+        <View className="bg-panel/60" style={{ width: toPlotX(span.startT) }} />
         <View className="flex-1 rounded-md border-2 border-foreground" />
-        <View className="bg-panel/70" style={{ width: plot.width - toPlotX(span.endT) }} />
+        <View className="bg-panel/60" style={{ width: plot.width - toPlotX(span.endT) }} />
       </View>
       {edges.map((edge) => (
         <EdgeHandle key={edge} edge={edge} {...props} />

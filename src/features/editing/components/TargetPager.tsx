@@ -1,17 +1,24 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { AccessibilityInfo, View } from "react-native";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 
 import { formatTargetDetails, formatTargetTitle } from "../editLabels";
+import type { EditTarget } from "../editTargets";
 import type { SelectionProps } from "./props";
 
 export function TargetPager({ editor, selection }: SelectionProps): ReactNode {
   const { units } = useSettings();
   const { target, previous, next } = selection;
   const noun = target.level === "entry" ? "log entry" : "segment";
+
+  function selectNeighbor(neighbor: EditTarget): void {
+    editor.selectTime(neighbor.startT);
+    AccessibilityInfo.announceForAccessibility(formatTargetTitle(neighbor));
+  }
+
   return (
     <View className="-mx-2 flex-row items-center">
       <IconButton
@@ -19,9 +26,9 @@ export function TargetPager({ editor, selection }: SelectionProps): ReactNode {
         label={`Previous ${noun}`}
         color="secondary"
         disabled={!previous}
-        onPress={() => previous && editor.selectTime(previous.startT)}
+        onPress={() => previous && selectNeighbor(previous)}
       />
-      <View className="flex-1 gap-0.5" aria-live="polite">
+      <View className="flex-1 gap-0.5">
         <Text role="heading" variant="heading" className="text-center">
           {formatTargetTitle(target)}
         </Text>
@@ -34,7 +41,7 @@ export function TargetPager({ editor, selection }: SelectionProps): ReactNode {
         label={`Next ${noun}`}
         color="secondary"
         disabled={!next}
-        onPress={() => next && editor.selectTime(next.startT)}
+        onPress={() => next && selectNeighbor(next)}
       />
     </View>
   );

@@ -8,12 +8,12 @@ import { mergeClassNames } from "@/lib/classNames";
 import { shiftTime } from "../timeRanges";
 
 const STEPS = [
-  { deltaMs: -60_000, amount: "−1", unit: "min", description: "1 minute earlier" },
-  { deltaMs: -10_000, amount: "−10", unit: "s", description: "10 seconds earlier" },
-  { deltaMs: -1000, amount: "−1", unit: "s", description: "1 second earlier" },
-  { deltaMs: 1000, amount: "+1", unit: "s", description: "1 second later" },
-  { deltaMs: 10_000, amount: "+10", unit: "s", description: "10 seconds later" },
-  { deltaMs: 60_000, amount: "+1", unit: "min", description: "1 minute later" },
+  { deltaMs: -60_000, amount: "−1", unit: "min" },
+  { deltaMs: -10_000, amount: "−10", unit: "s" },
+  { deltaMs: -1000, amount: "−1", unit: "s" },
+  { deltaMs: 1000, amount: "+1", unit: "s" },
+  { deltaMs: 10_000, amount: "+10", unit: "s" },
+  { deltaMs: 60_000, amount: "+1", unit: "min" },
 ];
 
 interface TimeStepperProps {
@@ -39,13 +39,13 @@ export function TimeStepper({ label, t, valueText, range, onChange }: TimeSteppe
         <Text variant="figure">{valueText}</Text>
       </View>
       <View className="flex-row overflow-hidden rounded-panel bg-control">
-        {STEPS.map(({ deltaMs, amount, unit, description }, index) => {
+        {STEPS.map(({ deltaMs, amount, unit }, index) => {
           const nextT = shiftTime(t, deltaMs, range);
           return (
             <Pressable
               key={deltaMs}
               role="button"
-              aria-label={`${label} ${description}`}
+              aria-label={`${label} ${amount} ${unit}`}
               disabled={nextT === t}
               onPress={() => onChange(nextT)}
               className={mergeClassNames(

@@ -1,6 +1,9 @@
 import { createLiveFiguresCalculator } from "@/features/tracking/figures/liveFigures";
 import { createReferencePlan } from "@/features/tracking/figures/referencePlan";
+import { restoreTracker } from "@/features/tracking/restoreTracker";
 import { createClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
+import { buildTrace } from "@dev/scenarios/buildTrace";
+import { DEFAULT_TRACKER_CONFIG, sampleReadings } from "@dev/scenarios/createClimbRecord";
 
 import { buildSegmentedRecord, TWO_PITCH_DAY } from "../buildSegmentedRecord";
 
@@ -45,6 +48,24 @@ test("a stop stays inside the pitch while the rope gauge runs", () => {
     currentAscentDistanceM: 30,
     restCount: 1,
   });
+});
+
+test.each([
+  [120, 1],
+  [400, null],
+])("%i s into a stop that the tracker detects, pitchNo is %s", (stopS, expected) => {
+  const samples = sampleReadings(
+    buildTrace([
+      [200, 20],
+      [stopS, 0],
+    ]),
+  );
+  const tracker = restoreTracker(DEFAULT_TRACKER_CONFIG, {
+    samples,
+    pitchMarkTimes: [],
+    pauseTimes: [],
+  });
+  expect(createLiveFiguresCalculator()(tracker.getState(), options).pitchNo).toBe(expected);
 });
 
 test("a pause is idle", () => {
