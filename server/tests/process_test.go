@@ -1,10 +1,7 @@
 package tests
 
 import (
-	"io"
 	"net"
-	"net/http"
-	"os"
 	"strings"
 	"syscall"
 	"testing"
@@ -60,24 +57,13 @@ func TestSIGTERMLetsUploadInProgressFinish(t *testing.T) {
 	store := newStorage(t)
 	server := startProcess(t, store)
 	owner := server.registerClient()
-	bodyReader, bodyWriter := io.Pipe()
-	uploadResult := make(chan response, 1)
-	go func() { uploadResult <- owner.send(owner.newClimbRequest(http.MethodPut, climbID, bodyReader, noETag)) }()
-	require.Eventually(t, func() bool { return hasFiles(store.directory) }, pollTimeout, pollInterval)
+	finishUpload := startUpload(t, owner, store.directory)
 
 	require.NoError(t, server.process.Signal(syscall.SIGTERM))
 	require.Eventually(t, func() bool { return !isListening(t, server.address) }, pollTimeout, pollInterval)
-	_, err := bodyWriter.Write(newPackage(climbID, 1))
-	require.NoError(t, err)
-	require.NoError(t, bodyWriter.Close())
 
-	assert.Equal(t, 200, (<-uploadResult).status)
+	assert.Equal(t, 200, finishUpload().status)
 	assert.NoError(t, server.wait())
-}
-
-func hasFiles(directory string) bool {
-	entries, _ := os.ReadDir(directory)
-	return len(entries) > 0
 }
 
 func isListening(t *testing.T, address string) bool {

@@ -40,14 +40,20 @@ func TestQuotaIgnoresOtherAccounts(t *testing.T) {
 	assert.Equal(t, 201, owner.postShare(newPackage(otherClimbID, 1)).status)
 }
 
-func TestShareQuotaCountsOnlyLiveShares(t *testing.T) {
+func TestShareOverQuotaIsRejected(t *testing.T) {
+	owner := startServer(t, "MAX_SHARES_PER_ACCOUNT=1").registerClient()
+	owner.mustPostShare(newPackage(climbID, 1))
+
+	assertError(t, owner.postShare(newPackage(climbID, 1)), 409, "quota_exceeded")
+}
+
+func TestShareQuotaIgnoresExpiredShares(t *testing.T) {
 	server := startServer(t, "MAX_SHARES_PER_ACCOUNT=1")
 	owner := server.registerClient()
 	owner.mustPostShare(newPackage(climbID, 1))
 
-	assertError(t, owner.postShare(newPackage(climbID, 1)), 409, "quota_exceeded")
-
 	server.clock.Advance(shareLifetime)
+
 	assert.Equal(t, 201, owner.postShare(newPackage(climbID, 1)).status)
 }
 

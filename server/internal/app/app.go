@@ -59,8 +59,12 @@ func New(cfg config.Config, logger *slog.Logger, now func() time.Time) (*App, er
 		Now:    now,
 	}
 	router, err := httpapi.NewRouter(httpapi.Options{
-		Service:            service,
-		RateLimiters:       rateLimiters,
+		Service:      service,
+		RateLimiters: rateLimiters,
+		UploadLimits: httpapi.UploadLimits{
+			Total:      cfg.MaxConcurrentUploads,
+			PerAddress: cfg.MaxConcurrentUploadsPerAddress,
+		},
 		Logger:             logger,
 		TrustedProxies:     cfg.TrustedProxies,
 		CORSAllowedOrigins: cfg.CORSAllowedOrigins,

@@ -22,11 +22,14 @@ type Config struct {
 	CORSAllowedOrigins []string      `env:"CORS_ALLOWED_ORIGINS"`
 	DatabaseTimeout    time.Duration `env:"DATABASE_TIMEOUT" envDefault:"5s"`
 
-	MaxClimbsPerAccount      int64 `env:"MAX_CLIMBS_PER_ACCOUNT" envDefault:"5000"`
-	MaxSharesPerAccount      int64 `env:"MAX_SHARES_PER_ACCOUNT" envDefault:"100"`
-	MaxBytesPerAccount       int64 `env:"MAX_BYTES_PER_ACCOUNT" envDefault:"1073741824"`
-	MinFreeDiskBytes         int64 `env:"MIN_FREE_DISK_BYTES" envDefault:"268435456"`
-	MaxConcurrentValidations int64 `env:"MAX_CONCURRENT_VALIDATIONS" envDefault:"3"`
+	MaxClimbsPerAccount int64 `env:"MAX_CLIMBS_PER_ACCOUNT" envDefault:"5000"`
+	MaxSharesPerAccount int64 `env:"MAX_SHARES_PER_ACCOUNT" envDefault:"100"`
+	MaxBytesPerAccount  int64 `env:"MAX_BYTES_PER_ACCOUNT" envDefault:"1073741824"`
+	MinFreeDiskBytes    int64 `env:"MIN_FREE_DISK_BYTES" envDefault:"268435456"`
+
+	MaxConcurrentUploads           int64 `env:"MAX_CONCURRENT_UPLOADS" envDefault:"256"`
+	MaxConcurrentUploadsPerAddress int64 `env:"MAX_CONCURRENT_UPLOADS_PER_ADDRESS" envDefault:"64"`
+	MaxConcurrentValidations       int64 `env:"MAX_CONCURRENT_VALIDATIONS" envDefault:"3"`
 
 	RequestsPerMinute     int64 `env:"RATE_LIMIT_REQUESTS_PER_MINUTE" envDefault:"600"`
 	ShareLookupsPerMinute int64 `env:"RATE_LIMIT_SHARE_LOOKUPS_PER_MINUTE" envDefault:"30"`

@@ -23,17 +23,19 @@ func TestParseAppliesDefaults(t *testing.T) {
 	require.NoError(t, err)
 	actual.MySQL = mysql.Config{}
 	assert.Equal(t, config.Config{
-		PackageDirectory:         "/packages",
-		ListenAddress:            ":8080",
-		DatabaseTimeout:          5 * time.Second,
-		MaxClimbsPerAccount:      5000,
-		MaxSharesPerAccount:      100,
-		MaxBytesPerAccount:       1 << 30,
-		MinFreeDiskBytes:         256 << 20,
-		MaxConcurrentValidations: 3,
-		RequestsPerMinute:        600,
-		ShareLookupsPerMinute:    30,
-		RegistrationsPerHour:     10,
+		PackageDirectory:               "/packages",
+		ListenAddress:                  ":8080",
+		DatabaseTimeout:                5 * time.Second,
+		MaxClimbsPerAccount:            5000,
+		MaxSharesPerAccount:            100,
+		MaxBytesPerAccount:             1 << 30,
+		MinFreeDiskBytes:               256 << 20,
+		MaxConcurrentUploads:           256,
+		MaxConcurrentUploadsPerAddress: 64,
+		MaxConcurrentValidations:       3,
+		RequestsPerMinute:              600,
+		ShareLookupsPerMinute:          30,
+		RegistrationsPerHour:           10,
 	}, actual)
 }
 

@@ -25,6 +25,7 @@ var (
 	errMethodNotAllowed     = errors.New("method not allowed")
 	errUnsupportedMediaType = errors.New("expected Content-Type " + packageMediaType)
 	errRateLimited          = errors.New("rate limit exceeded")
+	errTooManyUploads       = errors.New("MAX_CONCURRENT_UPLOADS reached")
 	errUnhealthy            = errors.New("health check failed")
 )
 
@@ -47,6 +48,7 @@ var errorResponses = []struct {
 	{climbpackage.ErrInvalid, http.StatusUnprocessableEntity, openapi.ErrorCodeInvalidPackage},
 	{climbpackage.ErrUnsupportedVersion, http.StatusUnprocessableEntity, openapi.ErrorCodeUnsupportedFormatVersion},
 	{errRateLimited, http.StatusTooManyRequests, openapi.ErrorCodeRateLimited},
+	{errTooManyUploads, http.StatusServiceUnavailable, openapi.ErrorCodeUnavailable},
 	{errUnhealthy, http.StatusServiceUnavailable, openapi.ErrorCodeUnavailable},
 	{database.ErrUnavailable, http.StatusServiceUnavailable, openapi.ErrorCodeUnavailable},
 	{context.DeadlineExceeded, http.StatusServiceUnavailable, openapi.ErrorCodeUnavailable},

@@ -28,6 +28,7 @@ const (
 type Options struct {
 	Service            *cloud.Service
 	RateLimiters       *RateLimiters
+	UploadLimits       UploadLimits
 	Logger             *slog.Logger
 	TrustedProxies     []string
 	CORSAllowedOrigins []string
@@ -61,6 +62,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		abortOnError(api.authenticate),
 		abortOnError(options.RateLimiters.limitRoute),
 		abortOnError(checkUpload),
+		limitUploads(options.UploadLimits),
 	)
 	server := openapi.NewStrictHandlerWithOptions(api, nil, openapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc:  func(c *gin.Context, _ error) { writeError(c, errInvalidRequest) },

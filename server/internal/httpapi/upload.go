@@ -13,9 +13,14 @@ import (
 
 const packageMediaType = "application/gzip"
 
+func isUpload(c *gin.Context) bool {
+	route := getRoute(c)
+	return route == routePutClimb || route == routeCreateShare
+}
+
 // checkUpload rejects an upload by its headers where it can, and limits the body's size.
 func checkUpload(c *gin.Context) error {
-	if route := getRoute(c); route != routePutClimb && route != routeCreateShare {
+	if !isUpload(c) {
 		return nil
 	}
 	if !strings.EqualFold(c.ContentType(), packageMediaType) {
