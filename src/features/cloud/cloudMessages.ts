@@ -1,12 +1,14 @@
 import { describePackageError, PackageError } from "@/features/climbPackage/packageError";
 import { CloudError, type CloudErrorCode } from "@/services/cloud/cloudError";
 
-interface FailureDescription {
+import type { SyncNotice } from "./types";
+
+interface NoticeText {
   title: string;
   message: string;
 }
 
-export const CLOUD_FAILURES: Record<CloudErrorCode, FailureDescription> = {
+export const CLOUD_FAILURES: Record<CloudErrorCode, NoticeText> = {
   notConfigured: {
     title: "Cloud storage is not set up",
     message: "This version of Halfrope has no cloud or share codes. Climb files still work.",
@@ -52,7 +54,7 @@ export const CLOUD_FAILURES: Record<CloudErrorCode, FailureDescription> = {
 };
 
 /** Any error other than a `CloudError` or a `PackageError` comes from the phone's database. */
-export function describeCloudFailure(error: unknown): FailureDescription {
+export function describeCloudFailure(error: unknown): NoticeText {
   if (error instanceof CloudError) return CLOUD_FAILURES[error.code];
   if (error instanceof PackageError) {
     if (error.code === "tooLarge") return CLOUD_FAILURES.tooLarge;
@@ -64,10 +66,23 @@ export function describeCloudFailure(error: unknown): FailureDescription {
   };
 }
 
-export function describeShareDownloadError({ code }: CloudError): FailureDescription {
+export function describeShareDownloadError({ code }: CloudError): NoticeText {
   if (code !== "notFound") return CLOUD_FAILURES[code];
   return {
     title: "No climb has this code",
     message: "Check it for typos. A code ends after 30 days, or when its owner stops sharing.",
+  };
+}
+
+export function describeSyncNotice({ kind, climbName }: SyncNotice): NoticeText {
+  if (kind === "conflict") {
+    return {
+      title: "Both versions were kept",
+      message: `The cloud copy had changed too. This phone's version is now “${climbName}”.`,
+    };
+  }
+  return {
+    title: "A cloud copy was kept",
+    message: `“${climbName}” was edited on another phone, so it wasn't deleted from the cloud.`,
   };
 }

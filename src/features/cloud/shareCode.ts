@@ -1,6 +1,6 @@
 import { SHARE_CODE_PATTERN } from "@/services/cloud/cloudClient";
 
-import { removeSeparators, splitIntoGroups } from "./codeText";
+import { normalizeCode, splitIntoGroups } from "./codeText";
 
 const LINK_PATTERN = /halfrope:\/\/share\/([0-9a-z-]+)/i;
 const GROUPED_CODE_PATTERN = /\b[0-9a-z]{4}(-[0-9a-z]{4}){2,}\b/i;
@@ -8,8 +8,7 @@ const GROUPED_CODE_PATTERN = /\b[0-9a-z]{4}(-[0-9a-z]{4}){2,}\b/i;
 /** Extracts the code from a typed code, a share link, or a message that contains either. */
 export function parseShareCode(text: string): string | null {
   const candidate = LINK_PATTERN.exec(text)?.[1] ?? GROUPED_CODE_PATTERN.exec(text)?.[0] ?? text;
-  // Crockford's base32 decodes O as 0, and I and L as 1.
-  const code = removeSeparators(candidate).toUpperCase().replace(/O/g, "0").replace(/[IL]/g, "1");
+  const code = normalizeCode(candidate);
   return SHARE_CODE_PATTERN.test(code) ? code : null;
 }
 

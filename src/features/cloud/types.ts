@@ -1,4 +1,21 @@
-import type { Share } from "@/services/cloud/cloudClient";
+import type { Database } from "@/db/database";
+import type { AppServices } from "@/services/appServices";
+import type { CloudClient, Share } from "@/services/cloud/cloudClient";
+
+export interface CloudDependencies extends Pick<
+  AppServices,
+  "clock" | "cloudClient" | "randomSource"
+> {
+  database: Database;
+  /** Called after the stored climbs with these ids were inserted or replaced. */
+  onClimbsStored: (climbIds: string[]) => void;
+}
+
+/** The dependencies of the requests of one registered account. */
+export interface CloudSession extends CloudDependencies {
+  cloudClient: CloudClient;
+  key: string;
+}
 
 export interface CloudAccount {
   /** 32 lowercase hexadecimal characters. */

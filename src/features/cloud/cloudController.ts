@@ -1,0 +1,68 @@
+import { createStore, type StoreApi } from "zustand";
+
+import type { Transaction } from "@/db/database";
+
+import { generateAccount } from "./accountKey";
+import { INITIAL_CLOUD_STATE, loadStoredCloudState, type CloudState } from "./cloudState";
+import { acknowledgeAccount, findOrCreateAccount } from "./repositories/accountRepository";
+import { deleteNotice } from "./repositories/noticeRepository";
+import { requireCloudClient } from "./requireCloudClient";
+import { createShare, revokeShare } from "./shares";
+import { startSyncingClimb, stopSyncingClimb } from "./sync/syncQueue";
+import { createSyncScheduler, type SyncScheduler } from "./syncScheduler";
+import type { CloudDependencies, StoredShare, SyncNotice } from "./types";
+
+export interface CloudController extends Omit<SyncScheduler, "switchAccount"> {
+  store: StoreApi<CloudState>;
+  /** Queues the upload and starts a sync, without waiting for it. */
+  saveClimb: (climbId: string) => Promise<void>;
+  /** Queues the deletion of the cloud copy and starts a sync. The climb stays on the phone. */
+  removeCloudCopy: (climbId: string) => Promise<void>;
+  /** Rejects, and changes nothing, unless the server knows `key`. */
+  enterAccountKey: (key: string) => Promise<void>;
+  startNewAccount: () => Promise<void>;
+  acknowledgeAccount: () => Promise<void>;
+  createShare: (climbId: string, gzipBytes: Uint8Array) => Promise<void>;
+  revokeShare: (share: StoredShare) => Promise<void>;
+  dismissNotice: (notice: SyncNotice) => Promise<void>;
+}
+
+/** Lives outside React, so that a sync or a restore outlives the screen that started it. */
+export function createCloudController(dependencies: CloudDependencies): CloudController {
+  const { cloudClient, database, randomSource } = dependencies;
+  const store = createStore(() => INITIAL_CLOUD_STATE);
+  const { syncClimbs, restoreClimbs, switchAccount } = createSyncScheduler(dependencies, store);
+
+  async function reloadState(): Promise<void> {
+    store.setState(await database.runTransaction(loadStoredCloudState));
+  }
+
+  async function queueChange(change: (transaction: Transaction) => Promise<void>): Promise<void> {
+    await database.runTransaction(change);
+    void syncClimbs();
+  }
+
+  return {
+    store,
+    syncClimbs,
+    restoreClimbs,
+    saveClimb: (climbId) =>
+      queueChange(async (transaction) => {
+        await findOrCreateAccount(transaction, randomSource);
+        await startSyncingClimb(transaction, climbId);
+      }),
+    removeCloudCopy: (climbId) =>
+      queueChange((transaction) => stopSyncingClimb(transaction, climbId, "cloud")),
+    async enterAccountKey(key) {
+      await requireCloudClient(cloudClient).listClimbs(key);
+      await switchAccount({ key, isGenerated: false, isAcknowledged: true });
+    },
+    startNewAccount: () => switchAccount(generateAccount(randomSource)),
+    acknowledgeAccount: () => database.runTransaction(acknowledgeAccount).then(reloadState),
+    createShare: (climbId, gzipBytes) =>
+      createShare(dependencies, climbId, gzipBytes).then(reloadState),
+    revokeShare: (share) => revokeShare(dependencies, share).then(reloadState),
+    dismissNotice: (notice) =>
+      database.runTransaction((transaction) => deleteNotice(transaction, notice)).then(reloadState),
+  };
+}

@@ -1,0 +1,86 @@
+import type { Transaction } from "@/db/database";
+import { encodePackage } from "@/features/climbPackage/encodePackage";
+import { findClimb } from "@/features/climbs/repositories/climbRepository";
+import { listSegments } from "@/features/climbs/repositories/segmentRepository";
+import { MAX_NAME_LENGTH } from "@/features/tracking/limits";
+import type { Climb, ClimbRecord } from "@/features/tracking/types";
+
+import { saveNotice } from "../repositories/noticeRepository";
+import { findSyncState } from "../repositories/syncStateRepository";
+import type { CloudSession, SyncState } from "../types";
+import {
+  copyClimb,
+  downloadCloudVersion,
+  markVersionSynced,
+  storeCloudVersion,
+  type CloudVersion,
+} from "./cloudVersion";
+import { startSyncingClimb } from "./syncQueue";
+
+const COPY_NAME_SUFFIX = " (second version)";
+
+/** Stores a cloud version that another phone wrote. A conflicting local version becomes a copy. */
+export async function pullClimb(session: CloudSession, climbId: string): Promise<void> {
+  const version = await downloadCloudVersion(session, climbId);
+  const equalRevision = await findEqualRevision(session, version.record);
+
+  await session.database.runTransaction(async (transaction) => {
+    // Read again, because the user can edit or delete the climb during the download.
+    const state = await findSyncState(transaction, climbId);
+    const climb = await findClimb(transaction, climbId);
+    if (state === null || climb === null) return;
+    if (climb.revision === equalRevision) {
+      return markVersionSynced(transaction, version, equalRevision);
+    }
+    if (!canFastForward(state, version)) {
+      await keepConflictingVersion(transaction, climb, session.randomSource.createUuid());
+    }
+    await storeCloudVersion(transaction, version);
+  });
+  session.onClimbsStored([climbId]);
+}
+
+/** A cloud revision that didn't increase is no successor: the server may have restored a backup. */
+function canFastForward(state: SyncState, { record }: CloudVersion): boolean {
+  return !state.isUploadPending && record.climb.revision > (state.syncedCloudRevision ?? Infinity);
+}
+
+/** Returns the stored climb's revision if it differs from `cloudRecord` in nothing else. */
+async function findEqualRevision(
+  { cloudClient, database }: CloudSession,
+  cloudRecord: ClimbRecord,
+): Promise<number | null> {
+  const { id } = cloudRecord.climb;
+  const { climb, segments } = await database.runTransaction(async (transaction) => ({
+    climb: await findClimb(transaction, id),
+    segments: await listSegments(transaction, id),
+  }));
+  if (climb === null) return null;
+
+  // No edit changes the samples.
+  const [storedHash, cloudHash] = await Promise.all(
+    [{ climb, segments }, cloudRecord].map((record) =>
+      encodePackage({ ...record, climb: { ...record.climb, revision: 0 }, samples: [] }).then(
+        cloudClient.calculateEtag,
+      ),
+    ),
+  );
+  return storedHash === cloudHash ? climb.revision : null;
+}
+
+async function keepConflictingVersion(
+  transaction: Transaction,
+  climb: Climb,
+  copyId: string,
+): Promise<void> {
+  const name = createCopyName(climb.name);
+  await copyClimb(transaction, climb.id, { id: copyId, name });
+  await startSyncingClimb(transaction, copyId);
+  await saveNotice(transaction, { climbId: climb.id, kind: "conflict", climbName: name });
+}
+
+function createCopyName(name: string): string {
+  const prefix = name.slice(0, MAX_NAME_LENGTH - COPY_NAME_SUFFIX.length);
+  // `slice` can split a surrogate pair.
+  return prefix.replace(/[\uD800-\uDBFF]$/, "").trimEnd() + COPY_NAME_SUFFIX;
+}
