@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ToastHost } from "./components/common/ToastHost";
+import { CloudProvider } from "./features/cloud/CloudProvider";
 import { RecordingProvider } from "./features/recording/RecordingProvider";
 import { AnnouncerProvider } from "./features/voice/AnnouncerProvider";
 import { createAppQueryClient } from "./lib/queryClient";
@@ -32,9 +33,11 @@ export function App({ services, children }: AppProps): ReactNode {
             <StartupGate>
               <AnnouncerProvider>
                 <RecordingProvider>
-                  <RenderErrorBoundary>
-                    <NavigationRoot />
-                  </RenderErrorBoundary>
+                  <CloudProvider>
+                    <RenderErrorBoundary>
+                      <NavigationRoot />
+                    </RenderErrorBoundary>
+                  </CloudProvider>
                 </RecordingProvider>
               </AnnouncerProvider>
               {children}
