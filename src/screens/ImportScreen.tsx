@@ -7,6 +7,7 @@ import { RowGroup } from "@/components/common/RowGroup";
 import { Screen } from "@/components/common/Screen";
 import { StackHeader } from "@/components/common/StackHeader";
 import { Panel } from "@/components/ui/Panel";
+import { ShareCodeForm } from "@/features/sharing/components/ShareCodeForm";
 import { useClimbImport } from "@/features/sharing/hooks/useClimbImport";
 import type { StackScreenProps } from "@/navigation/types";
 
@@ -19,10 +20,11 @@ export function ImportScreen({ navigation, route }: StackScreenProps<"Import">):
   );
   const isImporting = progressFraction !== null;
 
+  const source = route.params;
   const importIncomingClimb = useEffectEvent(importClimb);
   useEffect(() => {
-    if (route.params) importIncomingClimb(route.params);
-  }, [route.params]);
+    if (source) importIncomingClimb(source);
+  }, [source]);
 
   return (
     <Screen header={<StackHeader title="Import a climb" />}>
@@ -32,6 +34,11 @@ export function ImportScreen({ navigation, route }: StackScreenProps<"Import">):
           <LabeledProgress label="Importing the climb" fraction={progressFraction} />
         </Panel>
       )}
+      <ShareCodeForm
+        linkedCode={source && "shareCode" in source ? source.shareCode : null}
+        disabled={isImporting}
+        onSubmit={importClimb}
+      />
       <RowGroup
         title="From a file"
         caption="You can also open a climb file from a message or an email."

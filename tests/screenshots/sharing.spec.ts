@@ -76,3 +76,23 @@ test("Import of a file", async ({ page }) => {
   await pressButton(page, "Export");
   await captureOnText(page, "This climb has no track", "export-no-track");
 });
+
+test("Import of a share code", async ({ page, context }) => {
+  await openApp(page);
+  await page.evaluate(() =>
+    globalThis.halfrope.services.fileTransfer.openUrl("halfrope://share/7K"),
+  );
+  await captureOnText(page, "This link is incomplete", "import-invalid-link");
+
+  await page.getByLabel("Share code or link").fill("7K3M-Q9TD");
+  await pressButton(page, "Import");
+  await captureOnText(page, "12 letters and digits", "import-invalid-code");
+
+  await page.getByLabel("Share code or link").fill("7K3M-Q9TD-2XHB");
+  await pressButton(page, "Import");
+  await captureOnText(page, "No climb has this code", "import-unknown-code");
+
+  await context.route("**/shares/*", (route) => route.abort());
+  await pressButton(page, "Import");
+  await captureOnText(page, "No connection", "import-offline");
+});

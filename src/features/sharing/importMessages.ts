@@ -1,5 +1,8 @@
 import { describePackageError, PackageError } from "@/features/climbPackage/packageError";
+import { describeShareDownloadError } from "@/features/cloud/cloudMessages";
+import { CloudError } from "@/services/cloud/cloudError";
 
+import { InvalidShareLinkError } from "./importSource";
 import { FileAccessError } from "./readPackageFile";
 import type { ImportOutcome } from "./sharedClimbs";
 
@@ -22,6 +25,13 @@ export function describeImportError(error: Error): ImportFailure {
   if (error instanceof PackageError) return { title, message: describePackageError(error) };
   if (error instanceof FileAccessError) {
     return { title, message: "It couldn't be opened. Save it to your phone, then choose it here." };
+  }
+  if (error instanceof CloudError) return describeShareDownloadError(error);
+  if (error instanceof InvalidShareLinkError) {
+    return {
+      title: "This link is incomplete",
+      message: "Type its share code, or ask for it again.",
+    };
   }
   return {
     title: "The climb wasn't saved",

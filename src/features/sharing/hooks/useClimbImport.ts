@@ -2,15 +2,16 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { toast } from "sonner-native";
 
 import { useDatabase } from "@/db/DatabaseContext";
-import { decodePackage } from "@/features/climbPackage/decodePackage";
+import { decodeGzippedPackage, decodePackage } from "@/features/climbPackage/decodePackage";
 import { scaleProgress, type ProgressListener } from "@/features/climbPackage/slices";
 import { climbQueryKeys } from "@/features/climbs/queryKeys";
+import { useShareDownload } from "@/features/cloud/hooks/useShareDownload";
 import type { ClimbRecord } from "@/features/tracking/types";
 import { useProgressMutation } from "@/lib/useProgressMutation";
 import { useServices } from "@/services/ServicesContext";
 
 import { describeImportError, OUTCOME_MESSAGES, type ImportFailure } from "../importMessages";
-import type { ImportSource } from "../importSource";
+import { InvalidShareLinkError, type ImportSource } from "../importSource";
 import { readPackageFile } from "../readPackageFile";
 import { storeSharedClimb, type ImportOutcome } from "../sharedClimbs";
 
@@ -33,12 +34,17 @@ export function useClimbImport(onImported: (result: ImportResult) => void): Clim
   const database = useDatabase();
   const queryClient = useQueryClient();
   const { fileTransfer } = useServices();
+  const downloadShare = useShareDownload();
 
   async function loadRecord(
     source: ImportSource,
     onProgress: ProgressListener,
   ): Promise<ClimbRecord> {
-    return decodePackage(await readPackageFile(fileTransfer, source.fileUri), onProgress);
+    if ("fileUri" in source) {
+      return decodePackage(await readPackageFile(fileTransfer, source.fileUri), onProgress);
+    }
+    if (source.shareCode === null) throw new InvalidShareLinkError("shareCode is null");
+    return decodeGzippedPackage(await downloadShare(source.shareCode), onProgress);
   }
 
   const mutation = useProgressMutation(
