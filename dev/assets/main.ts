@@ -1,9 +1,10 @@
-import { chromium } from "@playwright/test";
 import { writeFile } from "node:fs/promises";
 
-import playwrightConfig from "../../playwright.config";
+import { chromium } from "@playwright/test";
+
 import { drawLogoSvg, type LogoOptions } from "./logo";
 import { encodeWav, TONE_NOTES } from "./tones";
+import playwrightConfig from "../../playwright.config";
 
 const IMAGES: (LogoOptions & { path: string; sizePx: number })[] = [
   { path: "assets/images/icon.png", sizePx: 1024, scale: 0.66, hasBackground: true },

@@ -1,10 +1,5 @@
 import { createStore } from "zustand";
 
-import { loadRecordingModule } from "../../modules/recording-service";
-import type {
-  AndroidRecordingModule,
-  IosRecordingModule,
-} from "../../modules/recording-service/types";
 import type { AppServices } from "./appServices";
 import { createAndroidAudioFocus } from "./audio/androidAudioFocus";
 import { createExpoAudioOutput } from "./audio/expoAudioOutput";
@@ -18,6 +13,11 @@ import { createAndroidRecordingService } from "./recordingService/androidRecordi
 import { createIosRecordingService } from "./recordingService/iosRecordingService";
 import { createAndroidTriggerSource } from "./triggers/androidTriggerSource";
 import { createIosTriggerSource } from "./triggers/iosTriggerSource";
+import { loadRecordingModule } from "../../modules/recording-service";
+import type {
+  AndroidRecordingModule,
+  IosRecordingModule,
+} from "../../modules/recording-service/types";
 
 /** The services that are built on modules/recording-service. */
 type PlatformServices = Pick<

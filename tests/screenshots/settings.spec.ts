@@ -27,7 +27,7 @@ for (const units of ["metric", "imperial"]) {
     await pressButton(page, /^Route presets/);
     await page.getByText(/^A preset fills in/).waitFor();
     await captureScreen(page, `settings-presets-${units}`);
-    await captureSheet(page, "Alpine, Alpine", `settings-presets-edit-${units}`);
+    await captureSheet(page, "Alpine, 60°", `settings-presets-edit-${units}`);
     await pressButton(page, "Back");
 
     await pressButton(page, "About and safety");
@@ -61,7 +61,7 @@ test("route preset states", async ({ page }) => {
   await openTab(page, "Settings");
   await pressButton(page, /^Route presets/);
   for (const name of ["Single pitch", "Sport", "Multi-pitch", "Alpine"]) {
-    await pressButton(page, new RegExp(`^${name}, ${name}`));
+    await pressButton(page, new RegExp(`^${name}, `));
     await pressButton(page, "Delete");
     await pressButton(page, "Delete preset");
   }

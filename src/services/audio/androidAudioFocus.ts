@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 
-import type { AndroidRecordingModule } from "../../../modules/recording-service/types";
 import { setInterruptionMode, type AudioFocus } from "./audioFocus";
+import type { AndroidRecordingModule } from "../../../modules/recording-service/types";
 
 export function createAndroidAudioFocus(nativeModule: AndroidRecordingModule): AudioFocus {
   const mutex = new Mutex();

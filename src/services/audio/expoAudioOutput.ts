@@ -3,9 +3,9 @@ import * as Speech from "expo-speech";
 
 import { createEmitter } from "@/lib/emitter";
 
-import type { RecordingModule } from "../../../modules/recording-service/types";
 import type { AudioFocus } from "./audioFocus";
 import type { AudioOutput, ToneName } from "./audioOutput";
+import type { RecordingModule } from "../../../modules/recording-service/types";
 
 const TONE_TIMEOUT_MS = 3000;
 const SPEECH_BASE_TIMEOUT_MS = 8000;

@@ -1,5 +1,5 @@
+import type { ToneName } from "./audioOutput";
 import promptTone from "../../../assets/sounds/prompt.wav";
 import warningTone from "../../../assets/sounds/warning.wav";
-import type { ToneName } from "./audioOutput";
 
 export const TONE_SOURCES: Record<ToneName, number> = { prompt: promptTone, warning: warningTone };

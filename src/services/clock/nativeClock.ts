@@ -1,5 +1,5 @@
-import type { RecordingModule } from "../../../modules/recording-service/types";
 import type { Clock } from "./clock";
+import type { RecordingModule } from "../../../modules/recording-service/types";
 
 /** `performance.now` stops while the device sleeps, so the monotonic time comes from native code. */
 export function createNativeClock(nativeModule: RecordingModule): Clock {

@@ -1,8 +1,8 @@
 import type { StoreApi } from "zustand";
 
-import type { AndroidRecordingModule } from "../../../modules/recording-service/types";
 import { subscribeToNativeTicks } from "./nativeTicks";
 import type { RecordingService } from "./recordingService";
+import type { AndroidRecordingModule } from "../../../modules/recording-service/types";
 
 /** Android 13 introduced the notification permission. */
 const NOTIFICATION_PERMISSION_API_LEVEL = 33;

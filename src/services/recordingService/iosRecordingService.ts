@@ -1,6 +1,6 @@
-import type { IosRecordingModule } from "../../../modules/recording-service/types";
 import { subscribeToNativeTicks } from "./nativeTicks";
 import type { RecordingService } from "./recordingService";
+import type { IosRecordingModule } from "../../../modules/recording-service/types";
 
 export function createIosRecordingService(nativeModule: IosRecordingModule): RecordingService {
   return {

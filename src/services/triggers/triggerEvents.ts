@@ -2,11 +2,11 @@ import type { EventSubscription } from "expo";
 
 import type { Listener } from "@/lib/emitter";
 
+import type { TriggerEvent } from "./triggerSource";
 import type {
   AndroidRecordingModule,
   RecordingModule,
 } from "../../../modules/recording-service/types";
-import type { TriggerEvent } from "./triggerSource";
 
 /** A held key repeats sooner than this, so a later key-down means that the key-up was lost. */
 const KEY_REPEAT_TIMEOUT_MS = 2000;

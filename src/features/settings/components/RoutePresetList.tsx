@@ -5,12 +5,25 @@ import { FailureState } from "@/components/common/FailureState";
 import { LoadingIndicator } from "@/components/common/LoadingIndicator";
 import { ButtonRow } from "@/components/common/Row";
 import { RowGroup } from "@/components/common/RowGroup";
-import { formatLength } from "@/lib/formatNumber";
 import { ROUTE_TYPE_LABELS } from "@/lib/labels";
+import { formatQuantity } from "@/lib/numberInput";
+import type { UnitSystem } from "@/lib/units";
 
 import { useRoutePresets } from "../hooks/useRoutePresets";
 import { useSettings } from "../hooks/useSettings";
+import { getNumberRules } from "../numberRules";
 import type { RoutePreset } from "../types";
+
+function describePreset(preset: RoutePreset, units: UnitSystem): string {
+  const rules = getNumberRules(units);
+  return [
+    ROUTE_TYPE_LABELS[preset.routeType],
+    `${formatQuantity(preset.slopeDeg, rules.slopeDeg)} slope`,
+    `${formatQuantity(preset.ropeLengthM, rules.ropeLengthM)} rope`,
+  ]
+    .filter((detail) => detail !== preset.name)
+    .join(" · ");
+}
 
 export function RoutePresetList({ onEdit }: { onEdit: (preset: RoutePreset) => void }): ReactNode {
   const { units } = useSettings();
@@ -41,11 +54,7 @@ export function RoutePresetList({ onEdit }: { onEdit: (preset: RoutePreset) => v
         <ButtonRow
           key={preset.id}
           label={preset.name}
-          description={[
-            ROUTE_TYPE_LABELS[preset.routeType],
-            `${preset.slopeDeg}°`,
-            `${formatLength(preset.ropeLengthM, units)} rope`,
-          ].join(" · ")}
+          description={describePreset(preset, units)}
           onPress={() => onEdit(preset)}
         />
       ))}

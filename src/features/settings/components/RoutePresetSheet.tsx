@@ -117,7 +117,7 @@ export function RoutePresetSheet({ preset, onClose }: RoutePresetSheetProps): Re
       {isConfirmingDeletion && id !== undefined && (
         <ConfirmationDialog
           title={`Delete “${preset.name}”?`}
-          message="Climbs that you recorded with it stay as they are."
+          message="Your recorded climbs stay as they are."
           confirmLabel="Delete preset"
           isDestructive
           isBusy={deletion.isPending}

@@ -6,9 +6,9 @@ import type { NumberRule } from "@/lib/numberInput";
 import { SPEED_UNITS } from "@/lib/units";
 
 import { findStylePreset, listRestOptions } from "../climbingStyle";
-import { useSettings, useSettingsUpdate } from "../hooks/useSettings";
 import { NumberSettingRow } from "./NumberSettingRow";
 import { OptionSettingRow } from "./OptionSettingRow";
+import { useSettings, useSettingsUpdate } from "../hooks/useSettings";
 
 const CLIMB_RATE_RANGE_MPS = { min: 0.01, max: 0.1 };
 

@@ -22,7 +22,7 @@ export function VoiceItemList(): ReactNode {
   return (
     <RowGroup
       title="Each status says"
-      caption="Keep at least one. What's left to go needs a planned height or pitch count, and sunset needs your location."
+      caption="Keep at least one. “What's left to go” needs a planned height or pitch count, and sunset needs your location."
     >
       {VOICE_ITEMS.map((item) => (
         <CheckboxRow

@@ -6,8 +6,8 @@ import { RowGroup } from "@/components/common/RowGroup";
 import { formatCount } from "@/lib/formatNumber";
 import { useServices } from "@/services/ServicesContext";
 
-import { useSettings, useSettingsUpdate } from "../hooks/useSettings";
 import { OptionSettingRow } from "./OptionSettingRow";
+import { useSettings, useSettingsUpdate } from "../hooks/useSettings";
 
 const VOICE_INTERVAL_OPTIONS = [
   { value: 0, label: "Off" },
@@ -24,7 +24,7 @@ export function VoiceSettingsGroup(): ReactNode {
       <OptionSettingRow
         label="Spoken status"
         icon="volume-2"
-        description="Rope warnings and Speak now work even when this is off."
+        description="How often you hear your progress. Rope warnings sound even when this is off."
         options={VOICE_INTERVAL_OPTIONS}
         value={settings.voiceIntervalMin}
         onChange={(voiceIntervalMin) => updateSettings({ voiceIntervalMin })}

@@ -7,9 +7,9 @@ import { Text } from "@/components/ui/Text";
 import { INPUT_RANGES } from "@/features/tracking/limits";
 import { geometry } from "@/lib/theme";
 
-import { useSlopeAveraging } from "../hooks/useSlopeAveraging";
 import { SlopeGauge } from "./SlopeGauge";
 import { SteadinessHint } from "./SteadinessHint";
+import { useSlopeAveraging } from "../hooks/useSlopeAveraging";
 
 const MIN_SLOPE_DEG = INPUT_RANGES.slopeDeg.min;
 /** Height of the header, the instruction, the hint and the buttons. */
@@ -33,6 +33,7 @@ export function SlopeTool({ header, onAccept }: SlopeToolProps): ReactNode {
     <>
       <Button
         label={isComplete ? `Use ${usableSlopeDeg}°` : "Measuring…"}
+        variant={isComplete ? "primary" : "secondary"}
         disabled={!isComplete}
         onPress={() => onAccept(usableSlopeDeg)}
       />
