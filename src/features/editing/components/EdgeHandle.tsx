@@ -34,7 +34,7 @@ export function EdgeHandle({
 }: EdgeHandleProps): ReactNode {
   const { plot, toX, toTime, visibleSpan } = layout;
   const [isPressed, setIsPressed] = useState(false);
-  const dragStartT = useRef(0);
+  const dragOrigin = useRef({ t: 0, absoluteX: 0 });
   const range = getEdgeRange({ span, ranges }, edge);
 
   function moveEdge(fromT: number, offsetX: number): TimeSpan {
@@ -45,16 +45,21 @@ export function EdgeHandle({
     };
   }
 
+  // The gesture's `translationX` omits the movement before activation, so it would lag the finger.
+  function dragEdge(absoluteX: number): TimeSpan {
+    return moveEdge(dragOrigin.current.t, absoluteX - dragOrigin.current.absoluteX);
+  }
+
   const gesture = usePanGesture({
     runOnJS: true,
     disableReanimated: true,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-    onBegin: () => {
-      dragStartT.current = span[edge];
+    onBegin: ({ absoluteX }) => {
+      dragOrigin.current = { t: span[edge], absoluteX };
       setIsPressed(true);
     },
-    onUpdate: ({ translationX }) => onChange(moveEdge(dragStartT.current, translationX)),
-    onDeactivate: ({ translationX }) => onCommit(moveEdge(dragStartT.current, translationX)),
+    onUpdate: ({ absoluteX }) => onChange(dragEdge(absoluteX)),
+    onDeactivate: ({ absoluteX }) => onCommit(dragEdge(absoluteX)),
     onFinalize: () => setIsPressed(false),
   });
 
