@@ -6,6 +6,7 @@ import { RowGroup } from "@/components/common/RowGroup";
 import { Screen } from "@/components/common/Screen";
 import { TabHeader } from "@/components/common/TabHeader";
 import { SegmentedControl, type Option } from "@/components/ui/SegmentedControl";
+import { useAccountCodeSummary } from "@/features/cloud/hooks/useCloud";
 import { TrackingSettingsGroup } from "@/features/settings/components/TrackingSettingsGroup";
 import { VoiceSettingsGroup } from "@/features/settings/components/VoiceSettingsGroup";
 import { useSettings, useSettingsUpdate } from "@/features/settings/hooks/useSettings";
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();
   const settings = useSettings();
   const updateSettings = useSettingsUpdate();
+  const accountCodeSummary = useAccountCodeSummary();
   return (
     <Screen header={<TabHeader title="Settings" />}>
       <SegmentedControl
@@ -34,6 +36,7 @@ export function SettingsScreen(): ReactNode {
         <ButtonRow
           label="Cloud account code"
           icon="key"
+          value={accountCodeSummary}
           onPress={() => navigation.navigate("CloudAccount")}
         />
         <ButtonRow

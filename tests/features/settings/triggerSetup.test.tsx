@@ -38,7 +38,9 @@ test("the service's state is read again on return from the system settings", asy
   services.triggerSource.isServiceEnabled = true;
   await setAppState("active");
 
-  expect(queryButton("Accessibility service, On")).toBeOnTheScreen();
+  expect(
+    await screen.findByRole("button", { name: "Accessibility service, On" }),
+  ).toBeOnTheScreen();
 });
 
 describe("the button test", () => {
