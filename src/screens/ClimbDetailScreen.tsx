@@ -6,11 +6,13 @@ import { StackHeader } from "@/components/common/StackHeader";
 import { Button } from "@/components/ui/Button";
 import { ActionButton } from "@/features/climbs/components/ActionButton";
 import { ClimbQueryFallback } from "@/features/climbs/components/ClimbQueryFallback";
-import { DeleteClimbDialog } from "@/features/climbs/components/DeleteClimbDialog";
 import { ClimbMenu } from "@/features/climbs/components/detail/ClimbMenu";
 import { ClimbSections } from "@/features/climbs/components/detail/ClimbSections";
 import { RecordSheetButton } from "@/features/climbs/components/detail/RecordSheetButton";
 import { useClimbOverview, useClimbRecord } from "@/features/climbs/hooks/useClimbQueries";
+import { ClimbSyncNotices } from "@/features/cloud/components/ClimbSyncNotices";
+import { CloudDeleteClimbDialog } from "@/features/cloud/components/CloudDeleteClimbDialog";
+import { SaveToCloudButton } from "@/features/cloud/components/SaveToCloudButton";
 import { ExportSheet } from "@/features/sharing/components/ExportSheet";
 import { SharedClimbNotice } from "@/features/sharing/components/SharedClimbNotice";
 import { ShareSheet } from "@/features/sharing/components/ShareSheet";
@@ -45,11 +47,13 @@ export function ClimbDetailScreen({
     />
   );
 
-  const notice = climb.sharedFrom && (
+  const notice = climb.sharedFrom ? (
     <SharedClimbNotice
       record={record}
       onCopySaved={(copyId) => navigation.replace("ClimbDetail", { climbId: copyId })}
     />
+  ) : (
+    <ClimbSyncNotices climbId={climbId} />
   );
 
   const footer = (
@@ -62,6 +66,7 @@ export function ClimbDetailScreen({
             onPress={() => navigation.navigate("EditClimb", { climbId })}
           />
         )}
+        {!climb.sharedFrom && <SaveToCloudButton climbId={climbId} />}
         <RecordSheetButton icon="share-2" label="Share" climbId={climbId} sheet={ShareSheet} />
         <RecordSheetButton icon="file-text" label="Export" climbId={climbId} sheet={ExportSheet} />
       </View>
@@ -77,7 +82,7 @@ export function ClimbDetailScreen({
     <Screen header={<StackHeader trailing={menu} />} footer={footer} isScrollable={false}>
       <ClimbSections key={climbId} overview={overview} notice={notice} />
       {isConfirmingDeletion && (
-        <DeleteClimbDialog
+        <CloudDeleteClimbDialog
           climb={climb}
           onDeleted={() => navigation.goBack()}
           onCancel={() => setIsConfirmingDeletion(false)}

@@ -1,16 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useState, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { EmptyState } from "@/components/common/EmptyState";
 import { Screen } from "@/components/common/Screen";
 import { TabHeader } from "@/components/common/TabHeader";
 import { Button } from "@/components/ui/Button";
 import { ClimbListFallback } from "@/features/climbs/components/ClimbListFallback";
-import { DeleteClimbDialog } from "@/features/climbs/components/DeleteClimbDialog";
 import { ClimbList } from "@/features/climbs/components/list/ClimbList";
 import { useClimbOverviews } from "@/features/climbs/hooks/useClimbQueries";
+import { ClimbListNotices } from "@/features/cloud/components/ClimbListNotices";
+import { CloudBadge } from "@/features/cloud/components/CloudBadge";
+import { CloudDeleteClimbDialog } from "@/features/cloud/components/CloudDeleteClimbDialog";
 import { YearTotalsButton } from "@/features/logbook/components/YearTotalsButton";
 import type { Climb } from "@/features/tracking/types";
+
+function renderCloudBadge(climb: Climb): ReactNode {
+  return <CloudBadge climbId={climb.id} />;
+}
 
 export function ClimbsScreen(): ReactNode {
   const navigation = useNavigation();
@@ -36,6 +43,7 @@ export function ClimbsScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title="Climbs" trailing={importButton} />} isScrollable={!hasClimbs}>
       {!query.isSuccess && <ClimbListFallback query={query} />}
+      {query.isSuccess && !hasClimbs && <ClimbListNotices />}
       {query.isSuccess && !hasClimbs && (
         <EmptyState
           title="No climbs yet — start one from Live"
@@ -52,17 +60,21 @@ export function ClimbsScreen(): ReactNode {
         <ClimbList
           overviews={query.data}
           header={
-            <YearTotalsButton
-              overviews={query.data}
-              onPress={() => navigation.navigate("Logbook")}
-            />
+            <View className="gap-3">
+              <ClimbListNotices />
+              <YearTotalsButton
+                overviews={query.data}
+                onPress={() => navigation.navigate("Logbook")}
+              />
+            </View>
           }
+          renderBadge={renderCloudBadge}
           onOpen={openClimb}
           onDelete={setClimbToDelete}
         />
       )}
       {climbToDelete && (
-        <DeleteClimbDialog
+        <CloudDeleteClimbDialog
           climb={climbToDelete}
           onDeleted={() => setClimbToDelete(null)}
           onCancel={() => setClimbToDelete(null)}
