@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Sheet } from "@/components/ui/Sheet";
+import { ShareCodeSection } from "@/features/cloud/components/ShareCodeSection";
 import type { ClimbRecord } from "@/features/tracking/types";
 
 import { ExportStatus } from "./ExportStatus";
 import { PrivacySwitches } from "./PrivacySwitches";
 import { useFileExport } from "../hooks/useFileExport";
 import { useHasTrack } from "../hooks/useHasTrack";
+import { useSharePackageBuilder } from "../hooks/useSharePackageBuilder";
 
 interface ShareSheetProps {
   record: ClimbRecord;
@@ -17,6 +19,7 @@ interface ShareSheetProps {
 export function ShareSheet({ record, onClose }: ShareSheetProps): ReactNode {
   const fileExport = useFileExport(record);
   const hasTrack = useHasTrack(record);
+  const buildPackage = useSharePackageBuilder(record);
   const footer = (
     <>
       <ExportStatus fileExport={fileExport} />
@@ -36,6 +39,7 @@ export function ShareSheet({ record, onClose }: ShareSheetProps): ReactNode {
       onClose={onClose}
     >
       <PrivacySwitches climb={record.climb} hasTrack={hasTrack} />
+      <ShareCodeSection climbId={record.climb.id} buildPackage={buildPackage} />
     </Sheet>
   );
 }
