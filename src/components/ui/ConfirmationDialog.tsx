@@ -41,7 +41,10 @@ export function ConfirmationDialog({
               keyboardShouldPersistTaps="handled"
               bounces={false}
             >
-              <AlertDialog.Content className="w-full max-w-md gap-5 self-center rounded-3xl border border-border bg-panel p-5">
+              <AlertDialog.Content
+                aria-modal
+                className="w-full max-w-md gap-5 self-center rounded-3xl border border-border bg-panel p-5"
+              >
                 <View className="gap-2">
                   <AlertDialog.Title asChild>
                     <Text variant="heading">{title}</Text>
@@ -59,8 +62,8 @@ export function ConfirmationDialog({
                     onPress={onConfirm}
                   />
                   <AlertDialog.Cancel asChild>
-                  <Button label={cancelLabel} variant="secondary" />
-                </AlertDialog.Cancel>
+                    <Button label={cancelLabel} variant="secondary" />
+                  </AlertDialog.Cancel>
                 </View>
               </AlertDialog.Content>
             </ScrollView>
