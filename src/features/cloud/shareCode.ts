@@ -3,7 +3,7 @@ import { SHARE_CODE_PATTERN } from "@/services/cloud/cloudClient";
 import { normalizeCode, splitIntoGroups } from "./codeText";
 
 const LINK_PATTERN = /halfrope:\/\/share\/([0-9a-z-]+)/i;
-const GROUPED_CODE_PATTERN = /\b[0-9a-z]{4}(-[0-9a-z]{4}){2,}\b/i;
+const GROUPED_CODE_PATTERN = /(?<![\w-])\w{4}-\w{4}-\w{4}(?![\w-])/;
 
 /** Extracts the code from a typed code, a share link, or a message that contains either. */
 export function parseShareCode(text: string): string | null {

@@ -1,10 +1,15 @@
+import type { Transaction } from "@/db/database";
 import { hasCloudErrorCode } from "@/services/cloud/cloudError";
 
 import { openSession } from "../cloudSession";
 import { findAccount } from "../repositories/accountRepository";
+import { listShares } from "../repositories/shareRepository";
 import { listSyncStates } from "../repositories/syncStateRepository";
 import type { CloudDependencies } from "../types";
 import { runSyncPass, type SyncResult } from "./syncPass";
+
+/** A 412 takes one pass, the conflict behind it a second and the upload of its copy a third. */
+const MAX_PASS_COUNT = 3;
 
 export const EMPTY_SYNC_RESULT: SyncResult = { cloudClimbs: [], itemErrors: new Map() };
 
@@ -14,12 +19,22 @@ export async function syncAccount(dependencies: CloudDependencies): Promise<Sync
   const account = await database.runTransaction(findAccount);
   if (account === null) return EMPTY_SYNC_RESULT;
   const session = await openSession(dependencies, account);
-  const result = await runSyncPass(session);
 
-  // A conflict queues a copy, and a 412 means that another phone wrote after the listing.
-  const states = await database.runTransaction(listSyncStates);
-  const needsSecondPass =
-    states.some((state) => state.isUploadPending && !result.itemErrors.has(state.climbId)) ||
-    [...result.itemErrors.values()].some((error) => hasCloudErrorCode(error, "preconditionFailed"));
-  return needsSecondPass ? runSyncPass(session) : result;
+  let result = await runSyncPass(session);
+  for (let passCount = 1; passCount < MAX_PASS_COUNT; passCount++) {
+    if (!(await database.runTransaction((transaction) => hasNewWork(transaction, result)))) break;
+    result = await runSyncPass(session);
+  }
+  return result;
+}
+
+/** True if the pass had an outdated listing, or didn't attempt something that is pending now. */
+async function hasNewWork(transaction: Transaction, { itemErrors }: SyncResult): Promise<boolean> {
+  const states = await listSyncStates(transaction);
+  const shares = await listShares(transaction);
+  return (
+    [...itemErrors.values()].some((error) => hasCloudErrorCode(error, "preconditionFailed")) ||
+    states.some((state) => state.isUploadPending && !itemErrors.has(state.climbId)) ||
+    shares.some((share) => share.isRevocationPending && !itemErrors.has(share.code))
+  );
 }
