@@ -2,18 +2,26 @@ import { test as baseTest, expect } from "@playwright/test";
 
 export { expect };
 
-/** Playwright's `test`, which also fails when the page logs an error or throws. */
+async function runWithErrorCheck(page, runTest) {
+  const errors = [];
+  page.on("pageerror", (error) => errors.push(error.message));
+  page.on("console", (message) => {
+    // Chromium itself logs this for each refused request, which several tests cause on purpose.
+    const isNetworkLog = message.text().startsWith("Failed to load resource");
+    if (message.type() === "error" && !isNetworkLog) errors.push(message.text());
+  });
+  await runTest(page);
+  expect(errors).toEqual([]);
+}
+
+/** Playwright's `test`, which also fails when a page logs an error or throws. */
 export const test = baseTest.extend({
-  page: async ({ page }, runTest) => {
-    const errors = [];
-    page.on("pageerror", (error) => errors.push(error.message));
-    page.on("console", (message) => {
-      // Chromium itself logs this for each refused request, which several tests cause on purpose.
-      const isNetworkLog = message.text().startsWith("Failed to load resource");
-      if (message.type() === "error" && !isNetworkLog) errors.push(message.text());
-    });
-    await runTest(page);
-    expect(errors).toEqual([]);
+  page: ({ page }, runTest) => runWithErrorCheck(page, runTest),
+  /** A second phone: a page in a browser profile of its own. */
+  otherPage: async ({ browser }, runTest) => {
+    const context = await browser.newContext();
+    await runWithErrorCheck(await context.newPage(), runTest);
+    await context.close();
   },
 });
 
