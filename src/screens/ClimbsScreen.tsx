@@ -28,6 +28,7 @@ export function ClimbsScreen(): ReactNode {
     [navigation],
   );
   const hasClimbs = query.isSuccess && query.data.length > 0;
+  const isEmpty = query.isSuccess && !hasClimbs;
 
   const importButton = (
     <Button
@@ -43,8 +44,8 @@ export function ClimbsScreen(): ReactNode {
   return (
     <Screen header={<TabHeader title="Climbs" trailing={importButton} />} isScrollable={!hasClimbs}>
       {!query.isSuccess && <ClimbListFallback query={query} />}
-      {query.isSuccess && !hasClimbs && <ClimbListNotices />}
-      {query.isSuccess && !hasClimbs && (
+      {isEmpty && <ClimbListNotices />}
+      {isEmpty && (
         <EmptyState
           title="No climbs yet — start one from Live"
           message="Every pitch, rappel and rest you record will be here."

@@ -17,6 +17,14 @@ async function openOverview(page, climbName) {
   await selectOption(page, "Overview");
 }
 
+/** Changes the database without the app's knowledge. */
+function executeSql(page, sql) {
+  return page.evaluate(async (statement) => {
+    const connection = await globalThis.halfrope.services.databaseDriver.openConnection();
+    await connection.executeStatement(statement, []);
+  }, sql);
+}
+
 /** Relaunches the app on a database whose reads of `tableName` either fail or never finish. */
 async function interceptReads(page, tableName, outcome) {
   await page.evaluate(
@@ -135,6 +143,20 @@ test("no climbs", async ({ page }) => {
   await openTab(page, "Climbs");
   await page.getByText("No climbs yet").waitFor();
   await captureScreen(page, "climbs-empty");
+});
+
+test("an empty logbook and a climb that no longer exists", async ({ page }) => {
+  await openApp(page, { climbs: "sample" });
+  await executeSql(page, "update climbs set shared_from = 1");
+  await openTab(page, "Climbs");
+  await pressButton(page, /^This year/);
+  await captureScreen(page, "logbook-empty");
+  await pressButton(page, "Back");
+
+  await executeSql(page, "delete from climbs");
+  await openClimb(page, "Sunny Wall");
+  await page.getByText("This climb isn't on your phone").waitFor();
+  await captureScreen(page, "detail-not-found");
 });
 
 for (const outcome of ["loading", "error"]) {

@@ -1,9 +1,9 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 import { DATE_PATTERNS, formatLocalDate } from "@/lib/formatDate";
 
 import type { ClimbOverview } from "./types";
-
-const DAY_MS = 86_400_000;
 
 interface CalendarDate {
   year: number;
@@ -29,6 +29,7 @@ export function formatStartDate({ climb, summary }: ClimbOverview, pattern: stri
 
 /** Formats the local time at `t`, with the weekday if the climb spans more than 24 hours. */
 export function formatTimeOfDay(timeline: ClimbTimeline, t: number): string {
-  const pattern = timeline.endT > DAY_MS ? `EEE ${DATE_PATTERNS.time}` : DATE_PATTERNS.time;
+  const pattern =
+    timeline.endT > millisecondsInDay ? `EEE ${DATE_PATTERNS.time}` : DATE_PATTERNS.time;
   return formatLocalDate(timeline.startEpochMs + t, timeline.climb.utcOffsetMin, pattern);
 }

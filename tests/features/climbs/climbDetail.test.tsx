@@ -102,9 +102,9 @@ test.each([
   expect(screen.getByText("No track")).toBeOnTheScreen();
 });
 
-test("a partner's climb offers no Edit and no note", async () => {
+test("a partner's climb offers no Edit, cloud save or note", async () => {
   await openClimbDetail(buildSegmentedRecord(TWO_PITCH_DAY, { sharedFrom: true }));
-  expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
+  expect(screen.queryByRole("button", { name: /^(Edit|Save to cloud)$/ })).toBeNull();
 
   await pressButton("More");
   expect(screen.queryByRole("button", { name: "Add a note" })).toBeNull();

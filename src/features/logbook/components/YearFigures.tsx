@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -8,15 +9,13 @@ import { LENGTH_UNITS } from "@/lib/units";
 
 import type { YearTotals } from "../yearTotals";
 
-const HOUR_MS = 3_600_000;
-
 export function YearFigures({ totals }: { totals: YearTotals }): ReactNode {
   const { units } = useSettings();
   const unit = LENGTH_UNITS[units].symbol;
   const figures = [
     { label: "Climbed", value: formatLengthValue(totals.ascentHeightM, units), unit },
     { label: "Rappelled", value: formatLengthValue(totals.descentHeightM, units), unit },
-    { label: "Time", value: formatNumber(totals.durationMs / HOUR_MS, 1), unit: "h" },
+    { label: "Time", value: formatNumber(totals.durationMs / millisecondsInHour, 1), unit: "h" },
     { label: "Pitches", value: formatNumber(totals.pitchCount) },
     { label: "Rappels", value: formatNumber(totals.rappelCount) },
     { label: "Climbs", value: formatNumber(totals.climbCount) },

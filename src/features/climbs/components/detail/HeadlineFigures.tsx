@@ -11,7 +11,7 @@ import { LENGTH_UNITS } from "@/lib/units";
 export function HeadlineFigures({ summary }: { summary: ClimbSummary }): ReactNode {
   const { units } = useSettings();
   return (
-    <View className="flex-row flex-wrap justify-between gap-2">
+    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
       <Figure
         label="Height"
         value={formatLengthValue(summary.heightM, units)}

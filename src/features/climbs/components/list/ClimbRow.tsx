@@ -22,7 +22,7 @@ export interface ClimbRowHandlers {
   onOpen: (climb: Climb) => void;
   onDelete: (climb: Climb) => void;
   /** Renders the status of one of the user's own climbs. */
-  renderBadge?: (climb: Climb) => ReactNode;
+  renderBadge: (climb: Climb) => ReactNode;
 }
 
 export const ClimbRow = memo(function ClimbRow({
@@ -58,7 +58,7 @@ export const ClimbRow = memo(function ClimbRow({
         {climb.sharedFrom ? (
           <ClimbBadge icon="users" label="Shared" color="muted" />
         ) : (
-          renderBadge?.(climb)
+          renderBadge(climb)
         )}
       </Pressable>
     </SwipeToDelete>

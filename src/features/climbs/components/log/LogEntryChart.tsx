@@ -1,3 +1,4 @@
+import { millisecondsInHour } from "date-fns/constants";
 import type { ReactNode } from "react";
 
 import { Panel } from "@/components/ui/Panel";
@@ -9,7 +10,7 @@ import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 const CHART_HEIGHT = 120;
 
 /** The time shown on each side of the span. Across a climb of days, a pitch is one pixel wide. */
-const MARGIN_MS = 6 * 3_600_000;
+const MARGIN_MS = 6 * millisecondsInHour;
 
 interface LogEntryChartProps {
   timeline: ClimbTimeline;
