@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { gunzipSync } from "fflate";
 
 import { listClimbOverviews } from "@/features/climbs/repositories/overviewRepository";
 import { flushUpdates, pressButton, pressControl } from "@tests/support/renderApp";
@@ -33,6 +34,19 @@ describe("Share", () => {
     await pressControl("switch", "Body weight");
 
     const { climb, samples } = parsePackage(await exportFile(services, "Send as a file"));
+
+    expect([climb.bodyKg, samples[3].lat]).toEqual([null, null]);
+  });
+
+  test("leaves what is switched off out of a share code too", async () => {
+    const settings = { shareIncludesTrack: false, shareIncludesBodyWeight: false };
+    const { services } = await openDetail(buildFixtureRecord(), settings);
+    const createShare = jest.spyOn(services.cloudClient, "createShare");
+    await pressButton("Share");
+    await pressButton(/^Create a share code/);
+    await screen.findByRole("button", { name: /^Stop sharing/ });
+
+    const { climb, samples } = parsePackage({ content: gunzipSync(createShare.mock.lastCall[1]) });
 
     expect([climb.bodyKg, samples[3].lat]).toEqual([null, null]);
   });

@@ -38,7 +38,7 @@ export function ExportSheet({ record, onClose }: ExportSheetProps): ReactNode {
         <ButtonRow
           icon="file"
           label="Halfrope file"
-          description="The whole climb, as .climb.json"
+          description="For replay in Halfrope, as .climb.json"
           disabled={isPending}
           onPress={() => exportFile("climb.json")}
         />
