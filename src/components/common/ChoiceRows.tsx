@@ -20,6 +20,7 @@ export function SwitchRow({ isChecked, disabled, onChange, ...props }: ToggleRow
       className={mergeClassNames(
         "w-12 rounded-full p-[3px]",
         isChecked ? "items-end bg-accent" : "items-start bg-selected",
+        disabled && "opacity-40",
       )}
     >
       <View className="size-6 rounded-full bg-foreground" />
@@ -32,9 +33,9 @@ export function SwitchRow({ isChecked, disabled, onChange, ...props }: ToggleRow
       checked={isChecked}
       disabled={disabled}
       onCheckedChange={onChange}
-      className={mergeClassNames("active:opacity-60", disabled && "opacity-60")}
+      className="active:opacity-60"
     >
-      <Row {...props} trailing={track} />
+      <Row color={disabled ? "muted" : undefined} {...props} trailing={track} />
     </Switch.Root>
   );
 }

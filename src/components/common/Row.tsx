@@ -3,7 +3,6 @@ import { Pressable, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { mergeClassNames } from "@/lib/classNames";
 import type { ColorName } from "@/lib/theme";
 
 export interface RowProps {
@@ -50,9 +49,13 @@ export function ButtonRow({ disabled = false, onPress, ...props }: ButtonRowProp
       aria-label={[props.label, props.description, props.value].filter(Boolean).join(", ")}
       disabled={disabled}
       onPress={onPress}
-      className={mergeClassNames("active:opacity-60", disabled && "opacity-60")}
+      className="active:opacity-60"
     >
-      <Row trailing={!disabled && <Icon name="chevron-right" size={18} />} {...props} />
+      <Row
+        color={disabled ? "muted" : undefined}
+        trailing={!disabled && <Icon name="chevron-right" size={18} />}
+        {...props}
+      />
     </Pressable>
   );
 }
