@@ -1,6 +1,6 @@
+import { captureScreen } from "./support/captureScreen";
 import { expect, openApp, openClimb, pressButton, test } from "../e2e/support/fixtures";
 import { dragBy } from "../e2e/support/gestures";
-import { captureScreen } from "./support/captureScreen";
 
 const SHEET_BUTTONS = {
   trim: /^Trim/,

@@ -2,9 +2,9 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { fillField, pressButton, pressControl } from "@tests/support/renderApp";
 
-import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 import { describeLog } from "./describeLog";
 import { openEditor } from "./openEditor";
+import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 
 const record = buildSegmentedRecord(TWO_PITCH_DAY.slice(0, 7));
 

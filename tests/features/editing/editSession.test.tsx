@@ -3,9 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { fillField, pressButton, pressControl } from "@tests/support/renderApp";
 import { failDatabaseWrites } from "@tests/support/testDatabase";
 
-import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 import { describeLog } from "./describeLog";
 import { openEditor } from "./openEditor";
+import { buildSegmentedRecord, TWO_PITCH_DAY } from "../tracking/buildSegmentedRecord";
 
 const record = buildSegmentedRecord(TWO_PITCH_DAY);
 

@@ -13,13 +13,13 @@ import type { ClimbRecord } from "@/features/tracking/types";
 import { formatDuration } from "@/lib/formatDuration";
 import { formatLength } from "@/lib/formatNumber";
 
-import { moveOrphanedAnnotationsToNote } from "../edits/annotationEdits";
-import { updateClimb } from "../edits/climbEdits";
-import { useClimbEditor } from "../hooks/useClimbEditor";
 import { LeaveConfirmation } from "./LeaveConfirmation";
 import { SelectionControls } from "./SelectionControls";
 import { TrimPanel } from "./TrimPanel";
 import { WholeClimbControls } from "./WholeClimbControls";
+import { moveOrphanedAnnotationsToNote } from "../edits/annotationEdits";
+import { updateClimb } from "../edits/climbEdits";
+import { useClimbEditor } from "../hooks/useClimbEditor";
 
 export function ClimbEditorView({ storedRecord }: { storedRecord: ClimbRecord }): ReactNode {
   const navigation = useNavigation();

@@ -9,8 +9,8 @@ import { formatHeightChange } from "@/lib/formatNumber";
 import { LENGTH_UNITS } from "@/lib/units";
 
 import type { ClimbEdit } from "../editHistory";
-import { correctDrift, getMeasuredEndHeight, removeDriftCorrection } from "../edits/climbEdits";
 import type { EditorSheetProps } from "./props";
+import { correctDrift, getMeasuredEndHeight, removeDriftCorrection } from "../edits/climbEdits";
 
 const MAX_HEIGHT_M = INPUT_RANGES.plannedHeightM.max;
 

@@ -5,11 +5,11 @@ import { RowGroup } from "@/components/common/RowGroup";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import { formatHeightChange } from "@/lib/formatNumber";
 
-import { updateClimb } from "../edits/climbEdits";
 import { DriftSheet } from "./DriftSheet";
 import type { EditorProps } from "./props";
 import { RouteDetailsSheet } from "./RouteDetailsSheet";
 import { SlopeRow } from "./SlopeRow";
+import { updateClimb } from "../edits/climbEdits";
 
 export function WholeClimbControls({ editor }: EditorProps): ReactNode {
   const { units } = useSettings();

@@ -41,9 +41,15 @@ export function estimateRemaining(context: FiguresContext): RemainingEstimates {
   return { toTop, toBase: estimateDescent(context, context.heightM + ascentLeftM) };
 }
 
-/** Tells whether the way down has begun. A lower-off between planned sport routes is not it. */
+/**
+ * Tells whether the final descent has begun. A short downward move, a rappel to the start of the
+ * planned pitches and a lower-off between planned sport routes don't begin it.
+ */
 export function isDescending(context: FiguresContext): boolean {
-  if (context.totals.lastDirection !== "rappel") return false;
+  const { totals } = context;
+  if (totals.lastDirection !== "rappel") return false;
+  if (getTotalProgress(totals, "rappel").heightM < HEIGHT_TOLERANCE_M) return false;
+  if (totals.pitch.count === 0) return isPlanMet(context);
   return isMultiPitchRoute(context.setup.routeType) || !countPlannedPitchesLeft(context);
 }
 

@@ -45,6 +45,24 @@ describe("time to finish", () => {
     expect(figures.timeToFinishMs).toBe(500_000);
   });
 
+  test("is unknown after a rappel to the start of the route", () => {
+    expect(
+      calculateFinalFigures([["R1", 60, -25]], { plannedPitches: 2 }).timeToFinishMs,
+    ).toBeNull();
+  });
+
+  test("keeps the pitches left through a 2 m move down at a belay", () => {
+    const figures = calculateFinalFigures(
+      [
+        ["P1", 300, 30],
+        ["rest", 890, 0],
+        ["R1", 10, -2],
+      ],
+      { plannedPitches: 3, plannedHeightM: 90 },
+    );
+    expect(figures.timeToFinishMs).toBe(4_200_000);
+  });
+
   test("is zero back at the base", () => {
     expect(calculateFinalFigures(TWO_PITCH_DAY, { plannedPitches: 2 }).timeToFinishMs).toBe(0);
   });
