@@ -18,12 +18,14 @@ export function createTracker(initialConfig: TrackerConfig): Tracker {
   function announceNewRun(): TrackingEvent | null {
     const run = getOpenRun(detector.getDetection().runs);
     if (!run || run.start.t <= announcedStartT) return null;
-    announcedStartT = run.start.t;
     const segment = detector
       .getLiveSegments()
-      .openSegments.findLast(({ startT }) => startT < run.end.t);
-    if (segment?.pitchNo) return { type: "pitchConfirmed", pitchNo: segment.pitchNo };
-    return segment?.rappelNo ? { type: "rappelConfirmed", rappelNo: segment.rappelNo } : null;
+      .openSegments.findLast(({ startT, endT }) => startT < run.end.t && endT > run.start.t);
+    // A run that began in a gap can have no segment yet.
+    if (!segment) return null;
+    announcedStartT = run.start.t;
+    if (segment.pitchNo) return { type: "pitchConfirmed", pitchNo: segment.pitchNo };
+    return segment.rappelNo ? { type: "rappelConfirmed", rappelNo: segment.rappelNo } : null;
   }
 
   function getState(): TrackingState {

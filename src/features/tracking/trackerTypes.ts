@@ -69,8 +69,8 @@ export interface TrackingState {
   isNoisy: boolean;
   rope: RopeGauge;
   /**
-   * Final segments, up to the end of a whole pitch or rappel. The array is replaced when it grows,
-   * and by `undoPitchMark`, the only call that can shorten it.
+   * Final segments, up to the end of a whole pitch or rappel, or to a gap in a rest. The array is
+   * replaced when it grows, and by `undoPitchMark`, the only call that can shorten it.
    */
   settledSegments: readonly Segment[];
   /** Revisable segments from the end of `settledSegments` to the last sample. */

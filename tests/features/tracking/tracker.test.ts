@@ -31,6 +31,12 @@ test("a pitch that resumes after a long fall is not announced again", () => {
   expect(driver.getEventSeconds("pitchConfirmed")).toEqual([42]);
 });
 
+test("descending after a re-ascent and a long tangle announces no pitch", () => {
+  const driver = trackSteps([descendBy(20), restFor(60), climbBy(5), restFor(200), descendBy(15)]);
+
+  expect(driver.getEvents("pitchConfirmed")).toEqual([]);
+});
+
 test.each([
   [0.2, false],
   [1.5, true],

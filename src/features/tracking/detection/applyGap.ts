@@ -4,7 +4,7 @@ import type { RunConfig } from "./run";
 import { applyRest, closeRuns, getGaugedRun, type RunState } from "./runState";
 
 /** A movement across a gap overlaps the recorded time on each side, so that segments hold its ends. */
-const OVERLAP_MS = 1000;
+export const GAP_OVERLAP_MS = 1000;
 
 export interface Gap {
   /** The last sample before the gap and the first one after it. */
@@ -25,8 +25,8 @@ export function applyGap(previousState: RunState, gap: Gap, config: RunConfig): 
   const state = applyRest(previousState, end.t, config);
   const movement: Movement = {
     direction: end.heightM > start.heightM ? 1 : -1,
-    start: { t: start.t - OVERLAP_MS, heightM: start.heightM },
-    end: { t: end.t + OVERLAP_MS, heightM: end.heightM },
+    start: { t: start.t - GAP_OVERLAP_MS, heightM: start.heightM },
+    end: { t: end.t + GAP_OVERLAP_MS, heightM: end.heightM },
   };
   if (getNetHeight(movement) < gap.toleranceM) return state;
 

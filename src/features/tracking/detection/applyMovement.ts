@@ -43,12 +43,10 @@ export function applyMovement(
   if (openRun?.direction === movement.direction) return extendOpenRun(state, openRun, movement);
 
   const candidateRun = updateCandidate(state.candidateRun, movement);
-  return (
-    confirmCandidate({ ...state, candidateRun: null }, candidateRun, config) ?? {
-      ...state,
-      candidateRun,
-    }
-  );
+  // A movement against the candidate must not confirm it.
+  if (candidateRun === state.candidateRun) return state;
+  const confirmedState = confirmCandidate({ ...state, candidateRun: null }, candidateRun, config);
+  return confirmedState ?? { ...state, candidateRun };
 }
 
 function extendOpenRun(state: RunState, openRun: Run, movement: Movement): RunState {

@@ -2,6 +2,7 @@ import { calculateHeight } from "../pressure";
 import { MAX_SAMPLE_INTERVAL_MS } from "../sampler";
 import type { TrackingState } from "../trackerTypes";
 import type { Sample } from "../types";
+import { GAP_OVERLAP_MS } from "./applyGap";
 import { applyMovement } from "./applyMovement";
 import {
   createMotionEstimator,
@@ -47,6 +48,7 @@ export function createDetector(config: RunConfig): Detector {
   const segmentLog = createSegmentLog(settings);
   let motionEstimator: MotionEstimator | null = null;
   let firstPressureHpa: number | null = null;
+  let spanStartT = 0;
   let isPaused = false;
   let thresholds = getThresholds(0, settings);
   let detection: Detection = {
@@ -81,7 +83,10 @@ export function createDetector(config: RunConfig): Detector {
   function addSample(sample: Sample): void {
     const followsGap = isPaused || sample.t - detection.motion.t > MAX_SAMPLE_INTERVAL_MS;
     if (motionEstimator && followsGap) logGap(sample);
-    if (!motionEstimator || followsGap) motionEstimator = createMotionEstimator(sample, settings);
+    if (!motionEstimator || followsGap) {
+      motionEstimator = createMotionEstimator(sample, settings);
+      spanStartT = sample.t;
+    }
     isPaused = false;
 
     firstPressureHpa ??= sample.pressureHpa;
@@ -96,6 +101,13 @@ export function createDetector(config: RunConfig): Detector {
     updateDetection({ motion, noiseM });
   }
 
+  /** Returns the time before which no run can start, closed ones aside. */
+  function getFinalT(): number {
+    const { interruptedRun, currentRun, candidateRun } = runLog.getState();
+    const firstRun = interruptedRun ?? currentRun ?? candidateRun;
+    return Math.min(firstRun?.start.t ?? Infinity, spanStartT - GAP_OVERLAP_MS);
+  }
+
   function buildSegments(runs: RunState, provisionalRuns: readonly Run[]): SegmentParts {
     const { closedRuns } = runLog.getState();
     const unsettledRuns = [
@@ -104,7 +116,7 @@ export function createDetector(config: RunConfig): Detector {
       ...provisionalRuns,
     ];
     return {
-      settledSegments: segmentLog.settleRuns(closedRuns),
+      settledSegments: segmentLog.settleSegments(closedRuns, getFinalT()),
       openSegments: segmentLog.buildOpenSegments(unsettledRuns),
     };
   }
@@ -124,7 +136,7 @@ export function createDetector(config: RunConfig): Detector {
     },
     removeLastMark: () => {
       runLog.removeLastMark();
-      segmentLog.clearSettledRuns();
+      segmentLog.clearSettledSegments();
       updateDetection(detection);
     },
     getDetection: () => detection,

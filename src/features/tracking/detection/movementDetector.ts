@@ -36,6 +36,7 @@ export function createMovementDetector(
   { climbRateMinMps, restWindowS }: DetectionSettings,
 ): MovementDetector {
   let restStartIndex = 0;
+  let lastAscentIndex = 0;
   let active: ActiveMovement | null = null;
 
   function startMovement(thresholds: Thresholds): ActiveMovement | null {
@@ -87,7 +88,10 @@ export function createMovementDetector(
   return {
     update: (t, thresholds) => {
       active ??= startMovement(thresholds);
-      if (!active) return enterRest(findSlowMovement(series, restStartIndex, thresholds));
+      if (!active) {
+        return enterRest(findSlowMovement(series, { restStartIndex, lastAscentIndex }, thresholds));
+      }
+      if (active.direction === 1) lastAscentIndex = series.getLastIndex();
 
       const stop = advanceMovement(active, thresholds);
       const { direction, start, peak, isHeld } = active;

@@ -5,7 +5,7 @@ import { getNetHeight, getProgress, type Movement, type Point } from "./movement
 /** Movement outside a run that nets less is rest. */
 const MIN_RUN_HEIGHT_M = 4;
 /** A shorter movement against a run is a fall in a pitch, or a re-ascent in a rappel. */
-const MAX_FALL_M = 8;
+export const MAX_FALL_M = 8;
 /** A return to within this height of a run's start ends the run. */
 const ORIGIN_TOLERANCE_M = 2.5;
 /** Weather moves the measured height of the ground during a long pitch. */

@@ -100,6 +100,8 @@ export function createSegmentBuilder(
   function appendRun(run: Run): void {
     const renumbersAfterRest = run.direction === 1 && settings.countPitchAfterEveryRest;
     extendTo(run.start, REST_LABEL);
+    const start = point;
+    const firstIndex = segments.length;
     let label = getNextLabel(run);
 
     for (const movement of run.movements) {
@@ -109,6 +111,7 @@ export function createSegmentBuilder(
       extendTo(movement.end, label);
     }
     extendTo(run.end, { ...label, type: "rest" });
+    includeGapHeights(segments.slice(firstIndex), start, point);
   }
 
   return {
@@ -117,4 +120,12 @@ export function createSegmentBuilder(
     appendRest: (end) => extendTo(end, REST_LABEL),
     getCursor: () => ({ point, spanIndex, segmentCount, pitchCount, rappelCount }),
   };
+}
+
+/** Where a run starts or ends in a gap, its outermost segment takes the height change of that gap. */
+function includeGapHeights(runSegments: readonly Segment[], start: Point, end: Point): void {
+  const first = runSegments[0];
+  const last = runSegments.at(-1);
+  if (first && first.startT > start.t) first.startHeightM = roundToCentimetres(start.heightM);
+  if (last && last.endT < end.t) last.endHeightM = roundToCentimetres(end.heightM);
 }

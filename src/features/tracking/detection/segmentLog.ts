@@ -6,11 +6,11 @@ import { createSegmentBuilder, INITIAL_CURSOR, type Span } from "./segmentBuilde
 interface SegmentLog {
   /** Extends the recorded time to `point`. */
   addPoint: (point: Point, followsGap: boolean) => void;
-  /** Returns the segments of `closedRuns`, building only those of runs added since the last call. */
-  settleRuns: (closedRuns: readonly Run[]) => readonly Segment[];
-  /** Returns the segments from the last settled run to the last point. */
+  /** Settles `closedRuns`, then each span of rest that ends by `finalT`. Builds only what is new. */
+  settleSegments: (closedRuns: readonly Run[], finalT: number) => readonly Segment[];
+  /** Returns the segments from the last settled one to the last point. */
   buildOpenSegments: (openRuns: readonly Run[]) => Segment[];
-  clearSettledRuns: () => void;
+  clearSettledSegments: () => void;
 }
 
 const INITIAL_SETTLED = { runCount: 0, segments: [] as readonly Segment[], cursor: INITIAL_CURSOR };
@@ -25,10 +25,13 @@ export function createSegmentLog(settings: DetectionSettings): SegmentLog {
       if (span && !followsGap) span.end = point;
       else spans.push({ start: point, end: point });
     },
-    settleRuns: (closedRuns) => {
-      if (closedRuns.length > settled.runCount) {
+    settleSegments: (closedRuns, finalT) => {
+      const restEnd = spans.findLast(({ end }) => end.t <= finalT)?.end;
+      const hasNewRest = restEnd && restEnd.t > settled.cursor.point.t;
+      if (closedRuns.length > settled.runCount || hasNewRest) {
         const builder = createSegmentBuilder(settled.cursor, spans, settings);
         closedRuns.slice(settled.runCount).forEach(builder.appendRun);
+        if (hasNewRest) builder.appendRest(restEnd);
         settled = {
           runCount: closedRuns.length,
           segments: settled.segments.concat(builder.segments),
@@ -44,7 +47,7 @@ export function createSegmentLog(settings: DetectionSettings): SegmentLog {
       if (lastSpan) builder.appendRest(lastSpan.end);
       return builder.segments;
     },
-    clearSettledRuns: () => {
+    clearSettledSegments: () => {
       settled = INITIAL_SETTLED;
     },
   };

@@ -1,23 +1,29 @@
 import { type Breakpoint, findOnset, findStop } from "./breakpoint";
 import type { HeightSeries } from "./heightSeries";
 import type { Movement } from "./movement";
-import type { Thresholds } from "./thresholds";
+import { MAX_WEATHER_RATE_MPS, type Thresholds } from "./thresholds";
 
 const LOOKBACK_S = 280;
 /** Share of the lookback that is averaged at each of its ends. */
 const AVERAGING_RATIO = 0.3;
 const MIN_AVERAGING_S = 30;
-/** Between the two averages this is 18 m an hour: slow aid climbing, but twice a strong drift. */
-const MIN_ASCENT_M = 1;
-/** A slow descent is rare, and so more often noise than a slow ascent is. */
-const DESCENT_FACTOR = 1.6;
-/** The long averages leave less noise than the rate test has. */
-const TOLERANCE_RATIO = 0.6;
+/** The largest change that weather causes between the two averages. */
+const MAX_WEATHER_CHANGE_M = MAX_WEATHER_RATE_MPS * LOOKBACK_S * (1 - AVERAGING_RATIO);
+/** The long averages leave less noise than the rate test has, so shares of its tolerance suffice. */
+const WEATHER_TOLERANCE_RATIO = 0.35;
+const STEP_TOLERANCE_RATIO = 0.45;
+/** A step is a short ascent between two gear stops. It can be smaller than a weather change. */
+const MIN_STEP_M = 0.9;
+/** Weather changes the height throughout the lookback; a step, in less than this share of it. */
+const MAX_STEP_DURATION_RATIO = 0.9;
+/** After this time without an ascent that passed the rate test, steps must outpace the weather. */
+const STEP_TIMEOUT_S = 420;
+const MIN_STEP_RATE_MPS = 1.1 * MAX_WEATHER_RATE_MPS;
 
 /** Finds a movement in the current rest that is too slow or too small for the rate test. */
 export function findSlowMovement(
   series: HeightSeries,
-  restStartIndex: number,
+  { restStartIndex, lastAscentIndex }: { restStartIndex: number; lastAscentIndex: number },
   { toleranceM, smoothingS }: Thresholds,
 ): (Movement & { end: Breakpoint }) | null {
   // The newest heights are left to the rate test, which places a fast movement more precisely.
@@ -29,12 +35,25 @@ export function findSlowMovement(
   const changeM =
     series.getMean(endIndex - averagingS, endIndex) -
     series.getMean(startIndex, startIndex + averagingS);
-  const minAscentM = Math.max(MIN_ASCENT_M, TOLERANCE_RATIO * toleranceM);
-  if (changeM < minAscentM && -changeM < DESCENT_FACTOR * minAscentM) return null;
+  const exceedsWeather =
+    Math.abs(changeM) > MAX_WEATHER_CHANGE_M + WEATHER_TOLERANCE_RATIO * toleranceM;
+  const mayBeStep =
+    changeM >= Math.max(MIN_STEP_M, STEP_TOLERANCE_RATIO * toleranceM) &&
+    isAscentOngoing(series, lastAscentIndex);
+  if (!exceedsWeather && !mayBeStep) return null;
 
   const direction = changeM > 0 ? 1 : -1;
   const options = { startIndex, endIndex, direction, smoothingS } as const;
   // The range can have a stop at both ends, so each breakpoint narrows the fit of the other.
   const end = findStop(series, { ...options, startIndex: findOnset(series, options).index });
-  return { direction, start: findOnset(series, { ...options, endIndex: end.index }), end };
+  const start = findOnset(series, { ...options, endIndex: end.index });
+  const isStep = end.index - start.index < MAX_STEP_DURATION_RATIO * (endIndex - startIndex);
+  return exceedsWeather || isStep ? { direction, start, end } : null;
+}
+
+function isAscentOngoing(series: HeightSeries, lastAscentIndex: number): boolean {
+  const elapsedS = series.getLastIndex() - lastAscentIndex;
+  const gainM =
+    series.getTrailingMean(MIN_AVERAGING_S) - series.getTrailingMean(MIN_AVERAGING_S, elapsedS);
+  return elapsedS < STEP_TIMEOUT_S || gainM > MIN_STEP_RATE_MPS * elapsedS;
 }

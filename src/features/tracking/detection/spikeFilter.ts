@@ -1,7 +1,7 @@
 import type { Point } from "./movement";
 
 /** A gust or a squeezed pocket can outlast the two samples that the sampler's median removes. */
-const MAX_SPIKE_S = 4;
+const MAX_SPIKE_S = 5;
 
 /** Takes each point and returns whether to keep it. */
 type SpikeFilter = (point: Point, jumpM: number) => boolean;

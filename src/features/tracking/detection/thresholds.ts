@@ -12,6 +12,9 @@ const NOISY_TOLERANCE_PER_NOISE = 0.1;
 const MIN_JUMP_M = 1.1;
 const JUMP_PER_NOISE = 2;
 
+/** A weather front moves the measured height by up to 25 m an hour. */
+export const MAX_WEATHER_RATE_MPS = 25 / 3600;
+
 export interface Thresholds {
   /** Number of seconds averaged into one smoothed height. */
   smoothingS: number;

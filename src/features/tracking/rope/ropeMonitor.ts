@@ -1,10 +1,19 @@
 import type { Detection } from "../detection/detector";
+import type { Point } from "../detection/movement";
 import type { Run } from "../detection/run";
-import { getGaugedRun, getOpenRun } from "../detection/runState";
+import { getGaugedRun } from "../detection/runState";
 import type { RopeGauge, TrackerConfig, TrackingEvent } from "../trackerTypes";
-import { carryEarlierOrigins, findCaution } from "./caution";
-import { calculateWarningLead, type GaugeState, readGauge } from "./ropeGauge";
-import { findDueWarning, isStopped, recordWarning, type WarningHistory } from "./warningSchedule";
+import { findCaution, isWithinReach, updateOrigins } from "./caution";
+import { type GaugeState, readGauge } from "./ropeGauge";
+import {
+  findDueWarning,
+  getStopDurationMs,
+  hasRetreated,
+  isStopped,
+  recordWarning,
+  removeEntryOvershoot,
+  type WarningHistory,
+} from "./warningSchedule";
 
 const MIN_ALERT_INTERVAL_MS = 15_000;
 /** Rope out beyond the rope length by this distance turns the gauge off. */
@@ -13,8 +22,6 @@ const GAUGE_RESET_STOP_MS = 60_000;
 
 interface RopeState extends GaugeState {
   warnings: WarningHistory | null;
-  /** Heights above this rappel of the earlier origins that have had no caution, highest first. */
-  earlierOriginsM: readonly number[];
 }
 
 const INITIAL_STATE: Readonly<RopeState> = {
@@ -22,7 +29,6 @@ const INITIAL_STATE: Readonly<RopeState> = {
   isMuted: false,
   isOff: false,
   warnings: null,
-  earlierOriginsM: [],
 };
 
 interface RopeMonitor {
@@ -36,7 +42,8 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
   // A run that reopens after a long fall or an undone mark continues with its own state.
   const statesByStartT = new Map<number, RopeState>();
   let nextRunState = { ...INITIAL_STATE };
-  let lastConfirmedRun: Run | null = null;
+  // The starts of the descents that have had neither a warning nor a caution.
+  let origins: readonly Point[] = [];
   let lastWarningT = -Infinity;
   let lastCautionT = -Infinity;
 
@@ -45,12 +52,9 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
   }
 
   function startRun(run: Run): void {
-    const previous = getState(lastConfirmedRun);
-    const earlierOriginsM =
-      lastConfirmedRun?.direction === -1 && run.direction === -1 && !previous.warnings
-        ? carryEarlierOrigins(previous.earlierOriginsM, lastConfirmedRun, getConfig())
-        : [];
-    statesByStartT.set(run.start.t, { ...nextRunState, earlierOriginsM });
+    // The rope cannot hang from an origin that is over its usable length above a new run.
+    origins = origins.filter((origin) => isWithinReach(origin, run.start, getConfig()));
+    statesByStartT.set(run.start.t, nextRunState);
     nextRunState = { ...INITIAL_STATE };
   }
 
@@ -59,7 +63,7 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
     gauge: RopeGauge,
     detection: Detection,
   ): TrackingEvent | null {
-    const warning = findDueWarning(gauge, state.warnings, detection);
+    const warning = findDueWarning(gauge, state.warnings, detection, getConfig());
     if (!warning) return null;
     state.warnings = recordWarning(state.warnings, warning.limit, gauge.ropeOutM);
     lastWarningT = detection.motion.t;
@@ -67,20 +71,19 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
   }
 
   /** Has its own interval, so that a caution never delays a warning. */
-  function issueCaution(
-    state: RopeState,
-    { ropeOutM }: RopeGauge,
-    detection: Detection,
-  ): TrackingEvent | null {
-    const { motion } = detection;
-    const originHeightM = state.earlierOriginsM[0];
-    if (originHeightM === undefined || motion.t - lastCautionT < MIN_ALERT_INTERVAL_MS) return null;
-    const leadM = calculateWarningLead("rappel", detection, getConfig().slopeDeg);
-    const caution = findCaution(originHeightM, { ropeOutM, leadM }, getConfig());
-    if (!caution || isStopped(detection)) return null;
-    state.earlierOriginsM = state.earlierOriginsM.slice(1);
-    lastCautionT = motion.t;
-    return { type: "ropeCaution", remainingM: caution.remainingM };
+  function issueCaution(run: Run, detection: Detection): TrackingEvent | null {
+    const { t } = detection.motion;
+    const isRappelling = run.direction === -1 && !isStopped(detection);
+    if (!isRappelling || t - lastCautionT < MIN_ALERT_INTERVAL_MS) return null;
+    for (const origin of origins) {
+      const caution = origin.t < run.start.t && findCaution(origin, detection, getConfig());
+      if (!caution) continue;
+      origins = origins.filter((other) => other !== origin);
+      lastCautionT = t;
+      const { remainingM } = removeEntryOvershoot(caution, getConfig());
+      return { type: "ropeCaution", remainingM };
+    }
+    return null;
   }
 
   function update(detection: Detection): TrackingEvent | null {
@@ -88,24 +91,24 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
     const run = getGaugedRun(runs);
     if (!run) return null;
     if (!statesByStartT.has(run.start.t)) startRun(run);
-    lastConfirmedRun = getOpenRun(runs) ?? lastConfirmedRun;
 
     const state = getState(run);
-    const stopMs = motion.t - run.end.t;
     if (state.isOff) {
-      if (stopMs >= GAUGE_RESET_STOP_MS)
+      if (getStopDurationMs(detection) >= GAUGE_RESET_STOP_MS) {
         statesByStartT.set(run.start.t, { ...INITIAL_STATE, zeroPoint: motion });
+      }
       return null;
     }
 
     const gauge = readGauge(detection, state, getConfig());
     state.isOff = gauge.ropeOutM > getConfig().ropeLengthM + GAUGE_OFF_EXCESS_M;
     if (state.isOff) return { type: "ropeGaugeOff" };
-    if (state.isMuted || motion.t - lastWarningT < MIN_ALERT_INTERVAL_MS) return null;
+    if (state.warnings && hasRetreated(gauge, state.warnings)) state.warnings = null;
+    const isWarnedRappel = run.direction === -1 && (state.warnings ?? gauge.warning) !== null;
+    origins = isWarnedRappel ? [] : updateOrigins(origins, detection);
 
-    return gauge.warning
-      ? issueWarning(state, gauge, detection)
-      : issueCaution(state, gauge, detection);
+    if (state.isMuted || motion.t - lastWarningT < MIN_ALERT_INTERVAL_MS) return null;
+    return gauge.warning ? issueWarning(state, gauge, detection) : issueCaution(run, detection);
   }
 
   return {

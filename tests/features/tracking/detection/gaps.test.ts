@@ -1,4 +1,10 @@
-import { climbBy, createTraceDriver, descendBy, restFor } from "../support/trackSteps";
+import {
+  climbBy,
+  createTraceDriver,
+  descendBy,
+  formatSegments,
+  restFor,
+} from "../support/trackSteps";
 
 const PITCH = [restFor(60), climbBy(30), restFor(60)];
 
@@ -98,4 +104,36 @@ test("a rappel that starts in a short dropout has its origin at the anchor", () 
     .playUntil();
 
   expect(driver.getGauge().ropeOutM).toBe(30);
+});
+
+describe("a rappel that lies wholly in a dropout", () => {
+  test("keeps its height when the recording ends at the next sample", () => {
+    const driver = createTraceDriver([restFor(60), descendBy(20), restFor(10)]);
+
+    expect(driver.playUntil(55).dropUntil(110).playUntil().getRappelHeights()).toEqual([20]);
+  });
+
+  test("keeps its height directly after a mark", () => {
+    const driver = createTraceDriver([descendBy(10), restFor(40), descendBy(20), restFor(60)]);
+
+    driver.playUntil(55).tracker.markPitch();
+
+    expect(driver.dropUntil(110).playUntil().getRappelHeights()).toEqual([10, 20]);
+  });
+
+  test("is announced as a rappel directly after a pitch", () => {
+    const driver = createTraceDriver([climbBy(20), descendBy(20), restFor(60)]);
+
+    driver.playUntil(199).dropUntil(250).playUntil();
+
+    expect(driver.getEvents("rappelConfirmed")).toMatchObject([{ rappelNo: 1, second: 251 }]);
+  });
+});
+
+test("dropouts in a long rest do not accumulate open segments", () => {
+  const driver = createTraceDriver([restFor(3600)]);
+
+  for (let second = 0; second < 3600; second += 30) driver.dropUntil(second).playUntil(second + 10);
+
+  expect(formatSegments(driver.tracker.getState().openSegments)).toEqual(["3570-3580 rest"]);
 });
