@@ -1,18 +1,21 @@
-import { createStore, type StoreApi } from "zustand";
+import { Mutex } from "async-mutex";
+import type { StoreApi } from "zustand";
 
 import type { Transaction } from "@/db/database";
 
 import { generateAccount } from "./accountKey";
-import { INITIAL_CLOUD_STATE, loadStoredCloudState, type CloudState } from "./cloudState";
+import type { CloudState } from "./cloudState";
+import { createCloudStore } from "./cloudStore";
 import { acknowledgeAccount, findOrCreateAccount } from "./repositories/accountRepository";
 import { deleteNotice } from "./repositories/noticeRepository";
 import { requireCloudClient } from "./requireCloudClient";
+import { createRestoreScheduler, type RestoreScheduler } from "./restoreScheduler";
 import { createShare, revokeShare } from "./shares";
 import { startSyncingClimb, stopSyncingClimb } from "./sync/syncQueue";
 import { createSyncScheduler, type SyncScheduler } from "./syncScheduler";
 import type { CloudDependencies, StoredShare, SyncNotice } from "./types";
 
-export interface CloudController extends Omit<SyncScheduler, "switchAccount"> {
+export interface CloudController extends RestoreScheduler, Pick<SyncScheduler, "syncClimbs"> {
   store: StoreApi<CloudState>;
   /** Queues the upload and starts a sync, without waiting for it. */
   saveClimb: (climbId: string) => Promise<void>;
@@ -30,12 +33,10 @@ export interface CloudController extends Omit<SyncScheduler, "switchAccount"> {
 /** Lives outside React, so that a sync or a restore outlives the screen that started it. */
 export function createCloudController(dependencies: CloudDependencies): CloudController {
   const { cloudClient, database, randomSource } = dependencies;
-  const store = createStore(() => INITIAL_CLOUD_STATE);
-  const { syncClimbs, restoreClimbs, switchAccount } = createSyncScheduler(dependencies, store);
-
-  async function reloadState(): Promise<void> {
-    store.setState(await database.runTransaction(loadStoredCloudState));
-  }
+  const store = createCloudStore(database);
+  // Serializes syncs, restores and key changes, so that no result is stored under another key.
+  const mutex = new Mutex();
+  const { syncClimbs, switchAccount } = createSyncScheduler(dependencies, store, mutex);
 
   async function queueChange(change: (transaction: Transaction) => Promise<void>): Promise<void> {
     await database.runTransaction(change);
@@ -43,9 +44,9 @@ export function createCloudController(dependencies: CloudDependencies): CloudCon
   }
 
   return {
+    ...createRestoreScheduler(dependencies, store, mutex),
     store,
     syncClimbs,
-    restoreClimbs,
     saveClimb: (climbId) =>
       queueChange(async (transaction) => {
         await findOrCreateAccount(transaction, randomSource);
@@ -58,11 +59,14 @@ export function createCloudController(dependencies: CloudDependencies): CloudCon
       await switchAccount({ key, isGenerated: false, isAcknowledged: true });
     },
     startNewAccount: () => switchAccount(generateAccount(randomSource)),
-    acknowledgeAccount: () => database.runTransaction(acknowledgeAccount).then(reloadState),
+    acknowledgeAccount: () =>
+      database.runTransaction(acknowledgeAccount).then(() => store.reloadState()),
     createShare: (climbId, gzipBytes) =>
-      createShare(dependencies, climbId, gzipBytes).then(reloadState),
-    revokeShare: (share) => revokeShare(dependencies, share).then(reloadState),
+      createShare(dependencies, climbId, gzipBytes).then(() => store.reloadState()),
+    revokeShare: (share) => revokeShare(dependencies, share).then(() => store.reloadState()),
     dismissNotice: (notice) =>
-      database.runTransaction((transaction) => deleteNotice(transaction, notice)).then(reloadState),
+      database
+        .runTransaction((transaction) => deleteNotice(transaction, notice))
+        .then(() => store.reloadState()),
   };
 }

@@ -1,17 +1,10 @@
-import type { Transaction } from "@/db/database";
 import type { CloudClimb } from "@/services/cloud/cloudClient";
 
-import { findAccount } from "./repositories/accountRepository";
-import { listNotices } from "./repositories/noticeRepository";
-import { listShares } from "./repositories/shareRepository";
-import { listSyncStates } from "./repositories/syncStateRepository";
-import { listTombstones } from "./repositories/tombstoneRepository";
-import { EMPTY_SYNC_RESULT } from "./sync/syncAccount";
 import type { SyncResult } from "./sync/syncPass";
 import type { CloudAccount, DeletionScope, StoredShare, SyncNotice, SyncState } from "./types";
 
 /** A copy of the cloud tables. The maps are keyed by climb id. */
-interface StoredCloudState {
+export interface StoredCloudState {
   account: CloudAccount | null;
   syncStates: ReadonlyMap<string, SyncState>;
   deletionScopes: ReadonlyMap<string, DeletionScope>;
@@ -30,31 +23,6 @@ export interface CloudState extends StoredCloudState, SyncResult {
 }
 
 export type ClimbSyncStatus = "localOnly" | "syncing" | "notSynced" | "synced";
-
-export const INITIAL_CLOUD_STATE: CloudState = {
-  ...EMPTY_SYNC_RESULT,
-  account: null,
-  syncStates: new Map(),
-  deletionScopes: new Map(),
-  shares: [],
-  notices: [],
-  isSyncing: false,
-  syncError: null,
-  restoreProgress: null,
-  restoreError: null,
-};
-
-export async function loadStoredCloudState(transaction: Transaction): Promise<StoredCloudState> {
-  const syncStates = await listSyncStates(transaction);
-  const tombstones = await listTombstones(transaction);
-  return {
-    account: await findAccount(transaction),
-    syncStates: new Map(syncStates.map((state) => [state.climbId, state])),
-    deletionScopes: new Map(tombstones.map(({ climbId, scope }) => [climbId, scope])),
-    shares: await listShares(transaction),
-    notices: await listNotices(transaction),
-  };
-}
 
 export function selectSyncStatus(state: CloudState, climbId: string): ClimbSyncStatus {
   const syncState = state.syncStates.get(climbId);

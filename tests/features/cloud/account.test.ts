@@ -1,4 +1,7 @@
+import { randomUUID } from "node:crypto";
+
 import { selectCloudOnlyClimbs } from "@/features/cloud/cloudState";
+import { CloudError } from "@/services/cloud/cloudError";
 
 import {
   buildRecord,
@@ -124,6 +127,25 @@ describe("a restore", () => {
 
     expect(await newPhone.listNotes()).toEqual(["second"]);
     expect(newPhone.getState().restoreError).toMatchObject({ code: "invalidGzip" });
+  });
+
+  test("that the user stops keeps the current climb and downloads no other", async () => {
+    const newPhone = await joinAccount(await createSyncedPhone(TWO_RECORDS));
+    interceptResponse(newPhone, "downloadClimb", newPhone.stopRestore);
+
+    await newPhone.restoreAllClimbs();
+
+    expect(await newPhone.listNotes()).toEqual(["first"]);
+  });
+
+  test("stops after two consecutive timeouts", async () => {
+    const records = [...TWO_RECORDS, buildRecord({ id: randomUUID() })];
+    const newPhone = await joinAccount(await createSyncedPhone(records));
+    jest.spyOn(newPhone.cloudClient, "downloadClimb").mockRejectedValue(new CloudError("timeout"));
+
+    await newPhone.restoreAllClimbs();
+
+    expect(newPhone.cloudClient.downloadClimb).toHaveBeenCalledTimes(2);
   });
 
   test("stops when the key changes", async () => {

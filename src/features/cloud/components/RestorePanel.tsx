@@ -10,19 +10,28 @@ import type { CloudClimb } from "@/services/cloud/cloudClient";
 
 import { CloudFailureNotice } from "./CloudFailureNotice";
 import { useClimbRestore } from "../hooks/useClimbRestore";
-import { useCloudState } from "../hooks/useCloud";
+import { useCloudController, useCloudState } from "../hooks/useCloud";
 
 /** Offers `climbs` for download, and shows the progress or the failure of a restore. */
 export function RestorePanel({ climbs }: { climbs: readonly CloudClimb[] }): ReactNode {
   const restoreClimbs = useClimbRestore();
+  const { stopRestore } = useCloudController();
   const progress = useCloudState((state) => state.restoreProgress);
   const error = useCloudState((state) => state.restoreError);
 
   if (progress) {
     const label = `Downloading climb ${progress.climbIndex + 1} of ${progress.climbCount}`;
     return (
-      <Panel>
+      <Panel className="gap-3">
         <LabeledProgress label={label} fraction={progress.fraction} />
+        {progress.climbIndex + 1 < progress.climbCount && (
+          <Button
+            label="Stop after this climb"
+            variant="secondary"
+            size="medium"
+            onPress={stopRestore}
+          />
+        )}
       </Panel>
     );
   }

@@ -11,7 +11,7 @@ import {
   deleteSyncState,
 } from "../repositories/syncStateRepository";
 import { deleteTombstone, listTombstones } from "../repositories/tombstoneRepository";
-import { revokeShare } from "../shares";
+import { isShareActive, revokeShare } from "../shares";
 import type { CloudSession, SyncState, Tombstone } from "../types";
 import { pullClimb } from "./pullClimb";
 import { listKnownEtags } from "./syncQueue";
@@ -31,7 +31,7 @@ export function isSessionError(error: unknown): boolean {
 
 /** Lists the account's climbs, then sends each pending change and pulls each changed climb. */
 export async function runSyncPass(session: CloudSession): Promise<SyncResult> {
-  const { cloudClient, database, key } = session;
+  const { clock, cloudClient, database, key } = session;
   const listing = await cloudClient.listClimbs(key);
   const cloudClimbs = new Map(listing.map((climb) => [climb.cloudId, climb]));
   const itemErrors = new Map<string, unknown>();
@@ -43,7 +43,7 @@ export async function runSyncPass(session: CloudSession): Promise<SyncResult> {
 
   // Deletions go first because they free quota.
   for (const share of await database.runTransaction(listShares)) {
-    if (!share.isRevocationPending) continue;
+    if (isShareActive(share, clock.getEpochMs())) continue;
     await revokeShare(session, share).catch((error) => recordError(share.code, error));
   }
   for (const tombstone of await database.runTransaction(listTombstones)) {
