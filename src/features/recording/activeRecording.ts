@@ -17,7 +17,8 @@ import type {
 } from "./types";
 
 const AUTOSAVE_INTERVAL_MS = 10_000;
-const NOTIFICATION_INTERVAL_MS = 5000;
+/** For the notification, and for the finish time while no sample arrives. */
+const PUBLISH_INTERVAL_MS = 5000;
 
 interface ActiveRecordingOptions {
   session: RecordingSession;
@@ -59,7 +60,8 @@ export function createActiveRecording(
   }
 
   function setSaveFailed(hasFailed: boolean): void {
-    if (hasFailed && !hasSaveFailed) feedback.announceNotice("saveFailed");
+    if (hasFailed === hasSaveFailed) return;
+    if (hasFailed) feedback.announceNotice("saveFailed");
     hasSaveFailed = hasFailed;
     onChange();
   }
@@ -71,10 +73,14 @@ export function createActiveRecording(
     );
   }
 
-  function commitChange(): void {
-    saveChanges();
+  function publishStatus(): void {
     updateNotification(getSnapshot());
     onChange();
+  }
+
+  function commitChange(): void {
+    saveChanges();
+    publishStatus();
   }
 
   function applySettings(): void {
@@ -107,7 +113,7 @@ export function createActiveRecording(
     announcer.checkTimeout();
     if (voiceIntervalMs > 0 && isDue(voiceIntervalMs) && !session.isPaused())
       feedback.speakStatus();
-    if (isDue(NOTIFICATION_INTERVAL_MS)) updateNotification(getSnapshot());
+    if (isDue(PUBLISH_INTERVAL_MS)) publishStatus();
     if (isDue(AUTOSAVE_INTERVAL_MS)) saveChanges();
     if (isDue(AUTOSAVE_INTERVAL_MS) && t >= MAX_RECORDING_MS) onLimitReached();
   }

@@ -14,6 +14,8 @@ import { formatLength } from "@/lib/formatNumber";
 
 type PresetValues = Pick<RoutePreset, "routeType" | "slopeDeg" | "ropeLengthM">;
 
+const NO_BREAK_SPACE = "\u00A0";
+
 const BLANK_SETUP: RouteSetup = {
   name: "",
   routeType: "multi",
@@ -73,7 +75,7 @@ export function describeAnnouncements(setup: RouteSetup, settings: Settings): st
 
   function formatThresholds(kind: RunKind): string {
     return getWarningZones(kind, { ...setup, ropeWarnMarginM, detectionSettings: settings })
-      .map(({ startM }) => formatLength(startM, units))
+      .map(({ startM }) => formatLength(startM, units).replace(" ", NO_BREAK_SPACE))
       .join(" and ");
   }
 

@@ -102,7 +102,7 @@ test("another tab shows a bar that returns to Live", async () => {
   await climbFirstPitch(20);
   await openTab("Settings");
 
-  await pressButton("Back to Live. Resting · 20 m");
+  await pressButton("Recording: Resting · 20 m. Live");
 
   expect(screen.getByRole("tab", { name: "Live" })).toBeSelected();
 });
@@ -143,4 +143,22 @@ describe("the finish time", () => {
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
+});
+
+test("a lost sensor is shown with an Idle badge", async () => {
+  const { playDropout } = await startLiveRecording();
+
+  await playDropout(11);
+
+  expect(screen.getByText("No reading from the pressure sensor")).toBeOnTheScreen();
+  expect(screen.getByText("Idle")).toBeOnTheScreen();
+});
+
+test("the drift note appears after 3 hours", async () => {
+  const { services, playSteps } = await startLiveRecording();
+
+  services.clock.advanceTime(3 * HOUR_MS);
+  await playSteps([[5, 0]]);
+
+  expect(screen.getByText("Drift may reduce accuracy")).toBeOnTheScreen();
 });

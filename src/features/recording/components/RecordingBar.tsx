@@ -33,7 +33,7 @@ export function RecordingBar({ onPress }: { onPress: () => void }): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={`Back to Live. ${text}`}
+      aria-label={`Recording: ${text}. Live`}
       onPress={onPress}
       className={mergeClassNames(
         "min-h-12 flex-row items-center gap-2 border-b border-border px-4 active:opacity-70",

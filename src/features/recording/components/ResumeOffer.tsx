@@ -12,14 +12,13 @@ import { Text } from "@/components/ui/Text";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import { roundToDecimals } from "@/features/tracking/rounding";
 import { DATE_PATTERNS } from "@/lib/formatDate";
-import { formatLengthValue } from "@/lib/formatNumber";
-import { LENGTH_UNITS } from "@/lib/units";
 import { useServices } from "@/services/ServicesContext";
 
 import { useRecordingController, useRecordingState } from "../hooks/useRecording";
 import { useRecordingStop } from "../hooks/useRecordingStop";
 import { calculateResumeTime, formatRecordingDate, MAX_RECORDING_MS } from "../recordingTime";
 import type { InterruptedRecording } from "../types";
+import { HeightFigure } from "./figures/HeightFigure";
 import { LiveLayout } from "./LiveLayout";
 
 function ReplayProgress(): ReactNode {
@@ -39,8 +38,10 @@ export function ResumeOffer({ recording }: { recording: InterruptedRecording }):
     meta: { showsOwnError: true },
   });
   const { climb } = recording.header;
-  const { t = 0, heightM = null } = recording.lastSample ?? {};
+  const { t = 0, heightM = 0 } = recording.lastSample ?? {};
   const canResume = calculateResumeTime(recording, clock.getEpochMs()) < MAX_RECORDING_MS;
+  const formatTime = (momentT: number): string =>
+    formatRecordingDate(climb, momentT, DATE_PATTERNS.time);
   const isBusy = stopMutation.isPending || resumeMutation.isPending;
 
   const controls = (
@@ -81,23 +82,22 @@ export function ResumeOffer({ recording }: { recording: InterruptedRecording }):
           message="Nothing was lost. Check that your phone has free storage, then try again."
         />
       )}
+      <Notice
+        title="Halfrope closed while recording"
+        message={
+          canResume
+            ? "Resume with the same pitch count and rope gauge, or finish and keep what was saved."
+            : "It started more than 72 hours ago, so it can't be resumed. Finish it to keep what was saved."
+        }
+      />
       <Panel className="gap-3">
         <Text variant="heading">{climb.name}</Text>
-        <View className="flex-row flex-wrap justify-between gap-3">
-          <Figure label="Started" value={formatRecordingDate(climb, 0, DATE_PATTERNS.time)} />
-          <Figure label="Last saved" value={formatRecordingDate(climb, t, DATE_PATTERNS.time)} />
-          <Figure
-            label="Height"
-            value={formatLengthValue(heightM, units)}
-            unit={LENGTH_UNITS[units].symbol}
-          />
+        <HeightFigure heightM={heightM} units={units} />
+        <View className="flex-row border-t border-border pt-3">
+          <Figure label="Started" value={formatTime(0)} className="flex-1" />
+          <Figure label="Last saved" value={formatTime(t)} className="flex-1" />
         </View>
       </Panel>
-      <Text>
-        {canResume
-          ? "Halfrope closed while it was recording. Resume to carry on with the same pitch count and rope gauge, or finish now and keep what was saved."
-          : "This recording started more than 72 hours ago, so it can't be resumed. Finish it to keep what was saved."}
-      </Text>
     </LiveLayout>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { NumberSheet } from "@/components/common/NumberSheet";
 import { OptionSheet } from "@/components/common/OptionSheet";
@@ -37,6 +37,7 @@ interface RopeSetupRowsProps {
 /** Rope length, rigging and slope, before and during a recording. */
 export function RopeSetupRows({ title, setup, onChange, children }: RopeSetupRowsProps): ReactNode {
   const rules = getNumberRules(useSettings().units);
+  const { fontScale } = useWindowDimensions();
   const [editedField, setEditedField] = useState<keyof AdjustableSetup | null>(null);
   const measureSlope = useSlopeMeasurement((slopeDeg) => onChange({ slopeDeg }));
   const closeSheet = (): void => setEditedField(null);
@@ -68,7 +69,7 @@ export function RopeSetupRows({ title, setup, onChange, children }: RopeSetupRow
           </View>
           <Button
             label="Measure"
-            icon="smartphone"
+            icon={fontScale > 1 ? undefined : "smartphone"}
             variant="outline"
             size="pill"
             color="accent"

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 
-import { useRecordingCommands, useSnapshot } from "../../hooks/useRecording";
 import { StopDialog } from "./StopDialog";
+import { useRecordingCommands, useSnapshot } from "../../hooks/useRecording";
 
 export function LiveControls(): ReactNode {
   const commands = useRecordingCommands();

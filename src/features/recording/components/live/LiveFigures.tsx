@@ -3,13 +3,13 @@ import type { ReactNode } from "react";
 import { HeightProfile } from "@/features/chart/components/HeightProfile";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 
+import { RopeGaugePanel } from "./RopeGaugePanel";
+import { RopeWarningPanel } from "./RopeWarningPanel";
 import { useSnapshot } from "../../hooks/useRecording";
 import { formatActiveWarning } from "../../snapshotText";
 import { FigureRow } from "../figures/FigureRow";
 import { HeightFigure } from "../figures/HeightFigure";
 import { TotalsTable } from "../figures/TotalsTable";
-import { RopeGaugePanel } from "./RopeGaugePanel";
-import { RopeWarningPanel } from "./RopeWarningPanel";
 
 export function LiveHeight(): ReactNode {
   const { units } = useSettings();

@@ -9,8 +9,8 @@ import { getWarningZones } from "@/features/tracking/rope/warningZones";
 import { roundToDecimals } from "@/features/tracking/rounding";
 import { formatLength, formatLengthValue } from "@/lib/formatNumber";
 
-import { useRecordingCommands, useSnapshot } from "../../hooks/useRecording";
 import { RopeBar } from "./RopeBar";
+import { useRecordingCommands, useSnapshot } from "../../hooks/useRecording";
 
 export function RopeGaugePanel(): ReactNode {
   const { units, ropeWarnMarginM } = useSettings();

@@ -8,8 +8,8 @@ import { Text } from "@/components/ui/Text";
 import { formatLength, formatLengthValue } from "@/lib/formatNumber";
 import type { UnitSystem } from "@/lib/units";
 
-import { useRecordingCommands, useSnapshot } from "../../hooks/useRecording";
 import { RopeBar } from "./RopeBar";
+import { useRecordingCommands, useSnapshot } from "../../hooks/useRecording";
 
 export function RopeWarningPanel({ text, units }: { text: string; units: UnitSystem }): ReactNode {
   const { setWarningsMuted } = useRecordingCommands();
