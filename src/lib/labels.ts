@@ -29,3 +29,5 @@ export const RAPPEL_RIGGING_LABELS: Record<RappelRigging, string> = {
 };
 
 export const PITCH_ROLE_LABELS: Record<PitchRole, string> = { led: "Led", followed: "Followed" };
+
+export const ENTRY_KIND_LABELS = { pitch: "Pitch", rappel: "Rappel", rest: "Rest" } as const;

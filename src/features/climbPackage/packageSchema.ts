@@ -14,6 +14,8 @@ export const FORMAT_VERSION = 1;
 /** `t` includes pauses, and a recording can stay paused for any time. This is 100 years. */
 const MAX_TIME_MS = 100 * 365 * 24 * 60 * 60 * 1000;
 const MAX_LIST_LENGTH = 50_000;
+/** A timeline compares each annotation with each pitch. */
+const MAX_ANNOTATION_COUNT = 1000;
 
 const timeSchema = z.number().min(0).max(MAX_TIME_MS);
 const heightSchema = z.number().min(-50_000).max(50_000);
@@ -73,7 +75,7 @@ export const climbSchema = z
     pitchMarkTimes: boundedArraySchema.pipe(z.array(timeSchema)),
     detectionSettings: detectionSettingsSchema,
     note: noteSchema,
-    pitchAnnotations: boundedArraySchema.pipe(z.array(pitchAnnotationSchema)),
+    pitchAnnotations: boundedArraySchema.pipe(z.array(pitchAnnotationSchema).max(MAX_ANNOTATION_COUNT)),
   })
   .refine(({ trimStartT, trimEndT }) => (trimStartT ?? 0) < (trimEndT ?? Infinity), {
     path: ["trimEndT"],

@@ -4,6 +4,9 @@ import { roundToDecimals } from "./rounding";
 
 export const PRESSURE_RANGE_HPA = { min: 250, max: 1100 } as const;
 
+/** Sea-level pressure of the standard atmosphere. */
+export const STANDARD_PRESSURE_HPA = 1013.25;
+
 /** Number of readings before Start that decide the start pressure. */
 export const START_READING_COUNT = 5;
 

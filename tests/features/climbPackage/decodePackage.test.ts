@@ -95,6 +95,14 @@ test.each([
   });
 });
 
+test.each([
+  ["segments", 50_001, buildFixtureRecord().segments[0]],
+  ["climb.pitchAnnotations", 1001, buildFixtureRecord().climb.pitchAnnotations[0]],
+])("%s with %i elements is rejected", async (path, length, element) => {
+  const text = buildFixtureText(path, Array(length).fill(element));
+  await expect(decodeText(text)).rejects.toMatchObject({ code: "invalidValue", path });
+});
+
 test.each([15_000, 20_000])("a sample at %i ms after one at 20000 ms is rejected", async (t) => {
   await expect(decodeText(buildFixtureText("samples[3].t", t))).rejects.toMatchObject({
     code: "unorderedSamples",

@@ -1,18 +1,11 @@
 import Papa from "papaparse";
 
-import type { LogEntryKind } from "@/features/tracking/figures/logEntries";
 import { roundToDecimals } from "@/features/tracking/rounding";
 import { createClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 import type { ClimbRecord } from "@/features/tracking/types";
 import { formatLocalDate } from "@/lib/formatDate";
-import { PITCH_ROLE_LABELS } from "@/lib/labels";
+import { ENTRY_KIND_LABELS, PITCH_ROLE_LABELS } from "@/lib/labels";
 import { convertLength, LENGTH_UNITS, type UnitSystem } from "@/lib/units";
-
-const ENTRY_LABELS: Record<LogEntryKind, string> = {
-  pitch: "Pitch",
-  rappel: "Rappel",
-  rest: "Rest",
-};
 
 /**
  * Text that a spreadsheet would alter: a formula, a grade such as 5.10 (read as 5.1) or a grade
@@ -43,7 +36,7 @@ export function createCsv(record: ClimbRecord, units: UnitSystem): string {
   ];
   const rows = logEntries.map(({ annotation, ...entry }, index) => [
     climb.name,
-    ENTRY_LABELS[entry.kind],
+    ENTRY_KIND_LABELS[entry.kind],
     entry.number,
     formatLocalDate(startEpochMs + entry.startT, climb.utcOffsetMin, "yyyy-MM-dd HH:mm:ss"),
     Math.round(entry.durationMs / 1000),

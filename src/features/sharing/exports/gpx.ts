@@ -1,11 +1,10 @@
 import XmlBuilder from "fast-xml-builder";
 
 import { processInSlices, type ProgressListener } from "@/features/climbPackage/slices";
-import { calculateHeight } from "@/features/tracking/pressure";
+import { calculateHeight, STANDARD_PRESSURE_HPA } from "@/features/tracking/pressure";
 import { MAX_SAMPLE_INTERVAL_MS } from "@/features/tracking/sampler";
 import type { ClimbRecord } from "@/features/tracking/types";
 
-const STANDARD_SEA_LEVEL_HPA = 1013.25;
 const SAMPLES_PER_SLICE = 100;
 
 /** The characters that XML 1.0 forbids, even as references. */
@@ -40,7 +39,7 @@ async function buildTrackSegments(
   onProgress?: ProgressListener,
 ): Promise<string[]> {
   const startEpochMs = Date.parse(climb.createdAt);
-  const startElevationM = calculateHeight(climb.startPressureHpa, STANDARD_SEA_LEVEL_HPA);
+  const startElevationM = calculateHeight(climb.startPressureHpa, STANDARD_PRESSURE_HPA);
   const trackSegments: string[][] = [];
   let previousT = -Infinity;
 
