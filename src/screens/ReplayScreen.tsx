@@ -39,15 +39,18 @@ function ClimbReplay({ record }: { record: ClimbRecord }): ReactNode {
       header={<StackHeader title={record.climb.name} />}
       footer={<PlaybackControls playback={playback} endT={timeline.endT} />}
     >
-      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
-        <HeightFigure heightM={figures.heightM} units={units} />
-        <View className="items-end gap-2 pb-2.5">
-          <Text variant="label">{formatProgressCaption(figures, totalPitchCount)}</Text>
+      <View>
+        {/* The badge reaches down beside the height's label, and stays clear of its digits. */}
+        <View className="-mb-3 flex-row justify-between gap-2">
+          <Text variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit className="flex-1">
+            {formatProgressCaption(figures, totalPitchCount)}
+          </Text>
           <StateBadge
             state={figures.state}
             durationMs={figures.state === "idle" ? undefined : figures.stateDurationMs}
           />
         </View>
+        <HeightFigure heightM={figures.heightM} units={units} />
       </View>
       <FigureRow figures={figures} units={units} />
       <ReplayChart timeline={timeline} playback={playback} />

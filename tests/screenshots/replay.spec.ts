@@ -4,7 +4,10 @@ import { getPoint, tapAt } from "@tests/e2e/support/gestures";
 import { captureScreen } from "./support/captureScreen";
 
 async function seekTo(page, fraction) {
-  await tapAt(page, await getPoint(page.getByRole("slider", { name: "Replay position" }), fraction));
+  await tapAt(
+    page,
+    await getPoint(page.getByRole("slider", { name: "Replay position" }), fraction),
+  );
 }
 
 for (const [units, climbName] of [
@@ -22,7 +25,7 @@ for (const [units, climbName] of [
     await pressButton(page, "Next pitch");
     await captureScreen(page, `replay-climbing-${units}`);
 
-    await seekTo(page, 0.82);
+    await seekTo(page, 0.78);
     await pressButton(page, "Next pitch");
     await pressButton(page, "Zoom in");
     await pressButton(page, "Zoom in");

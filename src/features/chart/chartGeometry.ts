@@ -14,8 +14,8 @@ import { createTimeTicks } from "./timeTicks";
 /** Height of one subplot, its title included. */
 export const SUBPLOT_HEIGHT = 68;
 const SUBPLOT_TITLE_HEIGHT = 30;
-/** A step narrower than its stroke would not be visible. */
-const SUBPLOT_BUCKET_WIDTH = 2;
+/** In pixels. A bucket yields two points, and is narrower than the height line's stroke. */
+const BUCKET_WIDTH = 2;
 const HEIGHT_TICK_SPACING = 32;
 
 interface PlotGeometry {
@@ -65,7 +65,7 @@ function createHeightGeometry(
   bottom: number,
 ): HeightGeometry {
   const { plot, visibleSpan, toX } = layout;
-  const profile = decimateHeights(timeline, visibleSpan, plot.width);
+  const profile = decimateHeights(timeline, visibleSpan, plot.width / BUCKET_WIDTH);
   const domainM = calculateHeightDomain(profile);
   const toY = scaleLinear(domainM, [bottom, plot.top]);
   const points = projectProfile(profile, toX, toY);
@@ -84,7 +84,7 @@ function createSubplotGeometry(
   bottom: number,
 ): SubplotGeometry {
   const { plot, visibleSpan, toX } = layout;
-  const bucketCount = plot.width / SUBPLOT_BUCKET_WIDTH;
+  const bucketCount = plot.width / BUCKET_WIDTH;
   const series = createSeries(name, timeline, { span: visibleSpan, bucketCount, units });
   const top = bottom - SUBPLOT_HEIGHT + SUBPLOT_TITLE_HEIGHT;
   const toY = scaleLinear([0, series.maxValue], [bottom, top]).nice();

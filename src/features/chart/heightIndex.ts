@@ -1,6 +1,6 @@
 import type { Sample } from "@/features/tracking/types";
 
-/** About the square root of the sample count behind one pixel of the longest climb. */
+/** About the square root of the sample count in one bucket of the longest climb. */
 const BLOCK_SIZE = 32;
 
 interface HeightExtremes {

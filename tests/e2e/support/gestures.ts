@@ -49,3 +49,10 @@ export function pinchAt(page, centre, fromDistance, toDistance) {
     })),
   );
 }
+
+/** Returns the value of a slider as a whole percentage of its maximum. */
+export function getSliderPercentage(locator) {
+  return locator.evaluate((slider) =>
+    Math.round((100 * slider.ariaValueNow) / slider.ariaValueMax),
+  );
+}

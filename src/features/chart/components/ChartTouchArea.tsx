@@ -1,6 +1,5 @@
 import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
-import { GestureDetector } from "react-native-gesture-handler";
 
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 import { clamp } from "@/lib/clamp";
@@ -8,10 +7,10 @@ import type { UnitSystem } from "@/lib/units";
 
 import type { Rectangle } from "../chartLayout";
 import { describeChart, describeMoment } from "../chartText";
-import { useChartGesture } from "../hooks/useChartGesture";
 import type { ChartZoom } from "../hooks/useChartZoom";
 import { getDuration } from "../visibleSpan";
 import { stepZoom } from "../zoomSteps";
+import { ChartGestureArea } from "./ChartGestureArea";
 
 /** Shares of the visible span that one accessibility action moves by. */
 const CURSOR_STEP_FRACTION = 0.05;
@@ -35,7 +34,6 @@ export function ChartTouchArea({
   cursorT,
   onSelectTime,
 }: ChartTouchAreaProps): ReactNode {
-  const gesture = useChartGesture(plot.width, zoom, onSelectTime);
   const summary = useMemo(() => describeChart(timeline, units), [timeline, units]);
   const t = cursorT ?? zoom.visibleSpan.startT;
   const { title, values } = describeMoment(timeline, t, units);
@@ -56,23 +54,22 @@ export function ChartTouchArea({
   ];
 
   return (
-    <View className="absolute inset-y-0" style={{ left: plot.left, width: plot.width }}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="slider"
-          aria-label={summary}
-          aria-valuemin={0}
-          aria-valuemax={Math.round(timeline.endT / 1000)}
-          aria-valuenow={Math.round(t / 1000)}
-          aria-valuetext={[title, ...values].join(", ")}
-          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ name }) => name === nativeEvent.actionName)?.execute()
-          }
-          className="flex-1"
-        />
-      </GestureDetector>
+    <View
+      accessible
+      role="slider"
+      aria-label={summary}
+      aria-valuemin={0}
+      aria-valuemax={Math.round(timeline.endT / 1000)}
+      aria-valuenow={Math.round(t / 1000)}
+      aria-valuetext={[title, ...values].join(", ")}
+      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions.find(({ name }) => name === nativeEvent.actionName)?.execute()
+      }
+      className="absolute inset-y-0"
+      style={{ left: plot.left, width: plot.width }}
+    >
+      <ChartGestureArea width={plot.width} zoom={zoom} onSelectTime={onSelectTime} />
     </View>
   );
 }

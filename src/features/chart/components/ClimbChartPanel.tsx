@@ -3,33 +3,20 @@ import { useState, type ReactNode } from "react";
 import { Chip } from "@/components/ui/Chip";
 import { Text } from "@/components/ui/Text";
 import { useSettings } from "@/features/settings/hooks/useSettings";
-import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 
 import { SUBPLOT_HEIGHT } from "../chartGeometry";
 import { describeMoment } from "../chartText";
 import { useChartZoom } from "../hooks/useChartZoom";
 import { SERIES_LABELS, SERIES_NAMES, type SeriesName } from "../secondarySeries";
-import { getTimeAtFraction } from "../visibleSpan";
 import { ChartPanelFrame, PANEL_CHART_HEIGHT } from "./ChartPanelFrame";
 import { ClimbChart } from "./ClimbChart";
 import { ZoomButtons } from "./ZoomButtons";
 
 const TITLE_COLORS = { climb: "climb", rappel: "rappel", rest: "secondary" } as const;
 
-interface ClimbChartPanelProps {
-  timeline: ClimbTimeline;
-  highlightedSpan?: TimeSpan | null;
-  /** Called when the user selects a moment. */
-  onHighlightClear?: () => void;
-}
-
 /** The chart with its readout, zoom buttons, series toggles and legend. */
-export function ClimbChartPanel({
-  timeline,
-  highlightedSpan = null,
-  onHighlightClear,
-}: ClimbChartPanelProps): ReactNode {
+export function ClimbChartPanel({ timeline }: { timeline: ClimbTimeline }): ReactNode {
   const { units } = useSettings();
   const zoom = useChartZoom(timeline.endT);
   const [selectedT, setSelectedT] = useState<number | null>(null);
@@ -37,11 +24,6 @@ export function ClimbChartPanel({
   // A trim can end the climb before the selected time.
   const cursorT = selectedT !== null && selectedT <= timeline.endT ? selectedT : null;
   const moment = cursorT === null ? null : describeMoment(timeline, cursorT, units);
-
-  function selectTime(t: number): void {
-    setSelectedT(t);
-    onHighlightClear?.();
-  }
 
   function toggleSeries(toggledName: SeriesName): void {
     setSeriesNames(
@@ -53,12 +35,7 @@ export function ClimbChartPanel({
     <ChartPanelFrame
       title={moment?.title}
       titleColor={TITLE_COLORS[moment?.type ?? "rest"]}
-      zoomButtons={
-        <ZoomButtons
-          zoom={zoom}
-          anchorT={cursorT ?? (highlightedSpan && getTimeAtFraction(highlightedSpan, 0.5))}
-        />
-      }
+      zoomButtons={<ZoomButtons zoom={zoom} anchorT={cursorT} />}
       readout={
         moment?.values.map((value, index) => (
           <Text key={index} variant="detail" color="foreground">
@@ -82,8 +59,7 @@ export function ClimbChartPanel({
         height={PANEL_CHART_HEIGHT + seriesNames.length * SUBPLOT_HEIGHT}
         seriesNames={seriesNames}
         cursorT={cursorT}
-        highlightedSpan={highlightedSpan}
-        onSelectTime={selectTime}
+        onSelectTime={setSelectedT}
       />
     </ChartPanelFrame>
   );

@@ -3,7 +3,6 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
-import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import type { ProfilePoint } from "@/features/tracking/types";
 
 import type { Size } from "../chartLayout";
@@ -12,7 +11,6 @@ import { useLayoutSize } from "../hooks/useLayoutSize";
 import { createAreaPath, createStatePaths, projectProfile } from "../svgPaths";
 import { AreaFill } from "./AreaFill";
 import { MARKER_RADIUS, PositionMarker } from "./PositionMarker";
-import { SpanOverlay } from "./SpanOverlay";
 import { StateLines } from "./StateLines";
 
 const STROKE_WIDTH = 2;
@@ -21,7 +19,6 @@ interface ProfileOptions {
   points: readonly ProfilePoint[];
   hasFill?: boolean;
   hasEndMarker?: boolean;
-  highlightedSpan?: TimeSpan;
 }
 
 interface HeightProfileProps extends ProfileOptions {
@@ -55,12 +52,10 @@ function ProfileDrawing({
   size,
   hasFill = false,
   hasEndMarker = false,
-  highlightedSpan,
 }: ProfileOptions & { size: Size }): ReactNode {
   const inset = hasEndMarker ? MARKER_RADIUS : STROKE_WIDTH;
-  const visibleSpan = { startT: points[0]?.t ?? 0, endT: points.at(-1)?.t ?? 0 };
   const toX = scaleLinear(
-    [visibleSpan.startT, visibleSpan.endT],
+    [points[0]?.t ?? 0, points.at(-1)?.t ?? 0],
     [STROKE_WIDTH, size.width - inset],
   );
   const toY = scaleLinear(calculateHeightDomain(points), [size.height - inset, inset]);
@@ -68,13 +63,6 @@ function ProfileDrawing({
   const endPoint = pixelPoints.at(-1);
   return (
     <View className="absolute">
-      {highlightedSpan && (
-        <SpanOverlay
-          variant="highlight"
-          span={highlightedSpan}
-          layout={{ plot: { left: 0, top: 0, ...size }, visibleSpan, toX }}
-        />
-      )}
       <Svg width={size.width} height={size.height}>
         {hasFill && <AreaFill path={createAreaPath(pixelPoints, size.height)} />}
         <StateLines paths={createStatePaths(pixelPoints)} strokeWidth={STROKE_WIDTH} />

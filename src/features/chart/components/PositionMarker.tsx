@@ -12,6 +12,7 @@ export function PositionMarker({ point }: { point: PixelPoint }): ReactNode {
   const backgroundColor = colors[point.type ?? "rest"];
   return (
     <View
+      testID="position-marker"
       className="absolute items-center justify-center"
       style={{
         left: -MARKER_RADIUS,

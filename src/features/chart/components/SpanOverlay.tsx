@@ -12,7 +12,7 @@ const VARIANT_CLASS_NAMES = { highlight: "bg-accent/20", dim: "bg-panel/60" };
 
 interface SpanOverlayProps {
   span: TimeSpan;
-  layout: Omit<ChartLayout, "toTime">;
+  layout: ChartLayout;
   variant: keyof typeof VARIANT_CLASS_NAMES;
 }
 

@@ -44,13 +44,15 @@ export function Scrubber({ playback, endT }: { playback: Playback; endT: number 
         <Text variant="detail">{formatTimer(endT)}</Text>
       </View>
       {size && (
-        <ScrubberTrack
-          width={size.width}
-          progress={progress}
-          endT={endT}
-          onSeek={seekTo}
-          onScrubbingChange={setScrubbing}
-        />
+        <View className="absolute inset-0">
+          <ScrubberTrack
+            width={size.width}
+            progress={progress}
+            endT={endT}
+            onSeek={seekTo}
+            onScrubbingChange={setScrubbing}
+          />
+        </View>
       )}
     </View>
   );

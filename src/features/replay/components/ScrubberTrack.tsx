@@ -52,7 +52,7 @@ export const ScrubberTrack = memo(function ScrubberTrack({
 
   return (
     <GestureDetector gesture={gesture}>
-      <View className="absolute inset-0 pt-2.5">
+      <View className="flex-1 pt-2.5">
         <View className="justify-center" style={{ height: THUMB_SIZE }}>
           <View className="h-1.5 overflow-hidden rounded-full bg-control">
             <Animated.View style={[StyleSheet.absoluteFill, fillStyle]}>

@@ -1,28 +1,35 @@
+import { memo, type ReactNode } from "react";
+import { View } from "react-native";
 import {
+  GestureDetector,
   useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
   useTapGesture,
-  type ComposedGesture,
 } from "react-native-gesture-handler";
 
+import type { ChartZoom } from "../hooks/useChartZoom";
 import { getTimeAtFraction } from "../visibleSpan";
-import type { ChartZoom } from "./useChartZoom";
 
 const DRAG_THRESHOLD = 8;
 const LONG_PRESS_DURATION_MS = 300;
 
+interface ChartGestureAreaProps {
+  width: number;
+  zoom: ChartZoom;
+  onSelectTime?: (t: number) => void;
+}
+
 /**
  * A tap or a drag selects a time, and a pinch zooms. Once zoomed, a drag pans, and a drag after a
- * long press selects. `width` is the width of the view that detects the gesture. Each callback
- * sets React state, so none of them runs on the UI thread.
+ * long press selects. Each callback sets React state, so none of them runs on the UI thread.
  */
-export function useChartGesture(
-  width: number,
-  { visibleSpan, isZoomed, zoomBy, panBy }: ChartZoom,
-  onSelectTime?: (t: number) => void,
-): ComposedGesture {
+export const ChartGestureArea = memo(function ChartGestureArea({
+  width,
+  zoom: { visibleSpan, isZoomed, zoomBy, panBy },
+  onSelectTime,
+}: ChartGestureAreaProps): ReactNode {
   const selectTime = ({ x }: { x: number }): void => {
     onSelectTime?.(getTimeAtFraction(visibleSpan, x / width));
   };
@@ -31,7 +38,6 @@ export function useChartGesture(
   const pinch = usePinchGesture({
     runOnJS: true,
     disableReanimated: true,
-    testID: "chart-pinch",
     onUpdate: ({ scaleChange, focalX }) => zoomBy(scaleChange, focalX / width),
   });
   const twoFingerDrag = usePanGesture({
@@ -68,5 +74,10 @@ export function useChartGesture(
   });
 
   const twoFingerGesture = useSimultaneousGestures(pinch, twoFingerDrag);
-  return useCompetingGestures(twoFingerGesture, drag, longPressDrag, tap);
-}
+  const gesture = useCompetingGestures(twoFingerGesture, drag, longPressDrag, tap);
+  return (
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View className="flex-1" />
+    </GestureDetector>
+  );
+});
