@@ -5,25 +5,11 @@ import { FailureState } from "@/components/common/FailureState";
 import { LoadingIndicator } from "@/components/common/LoadingIndicator";
 import { ButtonRow } from "@/components/common/Row";
 import { RowGroup } from "@/components/common/RowGroup";
-import { ROUTE_TYPE_LABELS } from "@/lib/labels";
-import { formatQuantity } from "@/lib/numberInput";
-import type { UnitSystem } from "@/lib/units";
 
+import { describePreset } from "../describePreset";
 import { useRoutePresets } from "../hooks/useRoutePresets";
 import { useSettings } from "../hooks/useSettings";
-import { getNumberRules } from "../numberRules";
 import type { RoutePreset } from "../types";
-
-function describePreset(preset: RoutePreset, units: UnitSystem): string {
-  const rules = getNumberRules(units);
-  return [
-    ROUTE_TYPE_LABELS[preset.routeType],
-    `${formatQuantity(preset.slopeDeg, rules.slopeDeg)} slope`,
-    `${formatQuantity(preset.ropeLengthM, rules.ropeLengthM)} rope`,
-  ]
-    .filter((detail) => detail !== preset.name)
-    .join(" · ");
-}
 
 export function RoutePresetList({ onEdit }: { onEdit: (preset: RoutePreset) => void }): ReactNode {
   const { units } = useSettings();

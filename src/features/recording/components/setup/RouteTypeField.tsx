@@ -6,11 +6,11 @@ import { OptionSheet } from "@/components/common/OptionSheet";
 import { Button } from "@/components/ui/Button";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
+import { describePreset } from "@/features/settings/describePreset";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import type { RoutePreset } from "@/features/settings/types";
 import type { RouteSetup, RouteType } from "@/features/tracking/types";
-import { formatLength } from "@/lib/formatNumber";
-import { ROUTE_TYPE_LABELS, ROUTE_TYPE_OPTIONS } from "@/lib/labels";
+import { ROUTE_TYPE_OPTIONS } from "@/lib/labels";
 
 import { selectPresetValues } from "../../routeSetup";
 
@@ -64,10 +64,10 @@ export function RouteTypeField({ setup, presets, onChange }: RouteTypeFieldProps
         <OptionSheet
           title="Route presets"
           description="Add and change them in Settings."
-          options={presets.map(({ id, name, routeType, slopeDeg, ropeLengthM }) => ({
-            value: id,
-            label: name,
-            description: `${ROUTE_TYPE_LABELS[routeType]} · ${slopeDeg}° · ${formatLength(ropeLengthM, units)} rope`,
+          options={presets.map((preset) => ({
+            value: preset.id,
+            label: preset.name,
+            description: describePreset(preset, units),
           }))}
           value={matchingPreset?.id ?? null}
           onSelect={selectPreset}
