@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { findClimbRecord } from "@/features/climbs/repositories/climbRepository";
+import { listClimbOverviews } from "@/features/climbs/repositories/overviewRepository";
 import { STYLE_PRESETS } from "@/features/tracking/stylePresets";
 import { createClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 import { createFakeClock } from "@dev/fakes/fakeClock";
@@ -8,6 +9,7 @@ import { createClimbRecord } from "@dev/scenarios/createClimbRecord";
 import { generateScenario } from "@dev/scenarios/generateScenario";
 import { buildFixtureRecord } from "@tests/features/climbPackage/packageFixture";
 import { openClimbDetail } from "@tests/features/climbs/support";
+import { startLiveRecording, stopLiveRecording } from "@tests/features/recording/liveApp";
 import { chooseFile, exportFile, openImportScreen } from "@tests/features/sharing/sharingActions";
 import { pressButton, renderApp } from "@tests/support/renderApp";
 import { createTestServices } from "@tests/support/testServices";
@@ -46,9 +48,10 @@ async function playReplay(durationS) {
   return labelsPerSecond;
 }
 
-async function loadReplayData({ database }, climbId) {
+async function loadReplayData({ database }) {
+  const [{ climb }] = await database.runTransaction(listClimbOverviews);
   const { endT, startEpochMs, logEntries, getFiguresAt, getSamples } = createClimbTimeline(
-    await database.runTransaction((transaction) => findClimbRecord(transaction, climbId)),
+    await database.runTransaction((transaction) => findClimbRecord(transaction, climb.id)),
   );
   const length = Math.ceil(endT / 1000) + 1;
   return {
@@ -95,6 +98,20 @@ test.each([
 
   const recipient = await transferToRecipient(sender, { units: "imperial" });
 
-  const { id } = record.climb;
-  expect(await loadReplayData(recipient, id)).toEqual(await loadReplayData(sender, id));
+  expect(await loadReplayData(recipient)).toEqual(await loadReplayData(sender));
+});
+
+test("a climb recorded in Live, with a marked pitch and a pause, arrives with equal figures", async () => {
+  const sender = await startLiveRecording();
+  await sender.playSteps([[60, 12]], { lat: 46.5, lon: 11.8, accuracyM: 5 });
+  await pressButton("Mark pitch");
+  await pressButton("Pause");
+  await sender.playSteps([[20, 0]]);
+  await pressButton("Resume");
+  await sender.playSteps([[30, -12]]);
+  await stopLiveRecording();
+
+  const recipient = await transferToRecipient(sender);
+
+  expect(await loadReplayData(recipient)).toEqual(await loadReplayData(sender));
 });

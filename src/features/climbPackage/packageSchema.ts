@@ -75,7 +75,9 @@ export const climbSchema = z
     pitchMarkTimes: boundedArraySchema.pipe(z.array(timeSchema)),
     detectionSettings: detectionSettingsSchema,
     note: noteSchema,
-    pitchAnnotations: boundedArraySchema.pipe(z.array(pitchAnnotationSchema).max(MAX_ANNOTATION_COUNT)),
+    pitchAnnotations: boundedArraySchema.pipe(
+      z.array(pitchAnnotationSchema).max(MAX_ANNOTATION_COUNT),
+    ),
   })
   .refine(({ trimStartT, trimEndT }) => (trimStartT ?? 0) < (trimEndT ?? Infinity), {
     path: ["trimEndT"],
