@@ -1,5 +1,6 @@
 import { openApp, openClimb, pressButton, test } from "@tests/e2e/support/fixtures";
 import { getPoint, tapAt } from "@tests/e2e/support/gestures";
+import { advanceSeconds, loadSteps } from "@tests/e2e/support/simulatedClimb";
 
 import { captureScreen } from "./support/captureScreen";
 
@@ -27,3 +28,27 @@ for (const [variant, units, climbName] of [
     await captureScreen(page, `map-track-${variant}`);
   });
 }
+
+test("the chart of a climb with a pause", async ({ page }) => {
+  await openApp(page, { speed: "0" });
+  await loadSteps(page, [
+    [60, 0],
+    [240, 24],
+    [420, 0],
+    [60, -24],
+    [120, 0],
+  ]);
+  for (const [buttonName, nextButtonName] of [
+    ["Start", "Pause"],
+    ["Pause", "Resume"],
+    ["Resume", "Pause"],
+  ]) {
+    await pressButton(page, buttonName);
+    await page.getByRole("button", { name: nextButtonName, exact: true }).waitFor();
+    await advanceSeconds(page, 300);
+  }
+  await pressButton(page, "Stop");
+  await pressButton(page, "Stop and save");
+  await tapAt(page, await getPoint(page.getByRole("slider", { name: /^Height chart/ })));
+  await captureScreen(page, "chart-gap");
+});

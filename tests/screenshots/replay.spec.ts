@@ -35,3 +35,20 @@ for (const [units, climbName] of [
     await captureScreen(page, `replay-totals-${units}`);
   });
 }
+
+test("Replay of unusual climbs", async ({ page }) => {
+  await openApp(page, { climbs: "edgeCases", units: "imperial" });
+  for (const [climbName, variant] of [
+    ["Northwest Face", "long-name"],
+    ["One pitch", "no-track"],
+    ["Three seconds", "3-seconds"],
+    ["No samples", "no-samples"],
+  ]) {
+    await openClimb(page, climbName);
+    await pressButton(page, "Replay");
+    await seekTo(page, 0.6);
+    await captureScreen(page, `replay-${variant}`);
+    await pressButton(page, "Back");
+    await pressButton(page, "Back");
+  }
+});

@@ -1,8 +1,10 @@
+import {
+  calculateHorizontalDistance,
+  wrapLongitude,
+  type Coordinates,
+} from "@/features/tracking/geography";
 import type { SampleView } from "@/features/tracking/timeline/sampleView";
 import { clamp } from "@/lib/clamp";
-import type { Coordinates } from "@/services/map/trackMap";
-
-import { calculateHorizontalDistance, wrapLongitude } from "./geography";
 
 const MAX_WINDOW_COUNT = 600;
 const FIXES_PER_WINDOW = 5;

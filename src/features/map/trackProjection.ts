@@ -2,11 +2,10 @@ import { tickStep } from "d3-array";
 
 import type { Size } from "@/features/chart/chartLayout";
 import type { PixelPoint } from "@/features/chart/svgPaths";
+import { calculateOffset } from "@/features/tracking/geography";
 import { formatLength } from "@/lib/formatNumber";
 import { convertFromMetric, convertToMetric, LENGTH_UNITS, type UnitSystem } from "@/lib/units";
 import type { Track, TrackPoint } from "@/services/map/trackMap";
-
-import { calculateOffset } from "./geography";
 
 /** Keeps the track clear of the north mark, the legend and the scale bar. */
 const PADDING = { top: 20, bottom: 40, horizontal: 44 };

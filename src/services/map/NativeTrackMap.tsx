@@ -3,11 +3,11 @@ import { memo, type ReactNode } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline, type LatLng, type Region } from "react-native-maps";
 
-import { wrapLongitude } from "@/features/map/geography";
+import { wrapLongitude, type Coordinates } from "@/features/tracking/geography";
 import { clamp } from "@/lib/clamp";
 import { colors } from "@/lib/theme";
 
-import type { Coordinates, Track, TrackMapProps } from "./trackMap";
+import type { Track, TrackMapProps } from "./trackMap";
 
 /** About 110 m of latitude. Satellite imagery has no more detail below that. */
 const MIN_REGION_SPAN_DEG = 0.001;

@@ -1,13 +1,9 @@
 import type { ComponentType } from "react";
 
+import type { Coordinates } from "@/features/tracking/geography";
 import type { SegmentType } from "@/features/tracking/types";
 
 /** `lon` is continuous along a track, so it exceeds ±180 beyond the antimeridian. */
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
-
 export interface TrackPoint extends Coordinates {
   t: number;
   /** State from this point to the next one. Null where a gap follows. */

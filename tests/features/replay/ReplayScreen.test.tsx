@@ -90,8 +90,9 @@ describe("Replay", () => {
 
   it("ends on the figures of the summary", async () => {
     await openReplay();
+    await tapChart(200);
 
-    await playFor(40_000);
+    await playFor(4000);
 
     expect(screen.getByLabelText("Up: 2 pitches, 50.0 m, 0h08")).toBeOnTheScreen();
     expect(screen.getByLabelText("Down: 2 rappels, 50.0 m, 0h02")).toBeOnTheScreen();
@@ -166,9 +167,10 @@ describe("Replay", () => {
     ],
   ])("plays a climb of %s to its end", async (_name, steps, expectedPosition, expectedHeight) => {
     await openReplay(buildSegmentedRecord(steps));
+    await pressControl("radio", "60×");
     await pressButton("Next pitch");
 
-    await playFor(61_000);
+    await playFor(11_000);
 
     expect(getScrubber()).toHaveAccessibilityValue({ text: expectedPosition });
     expect(screen.getByLabelText(expectedHeight)).toBeOnTheScreen();

@@ -76,8 +76,9 @@ export const ChartGestureArea = memo(function ChartGestureArea({
   const twoFingerGesture = useSimultaneousGestures(pinch, twoFingerDrag);
   const gesture = useCompetingGestures(twoFingerGesture, drag, longPressDrag, tap);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View className="flex-1" />
+    <GestureDetector gesture={gesture}>
+      {/* Gesture Handler 3.3 resets the `touchAction` prop whenever it configures a gesture. */}
+      <View className="flex-1 ![touch-action:pan-y]" />
     </GestureDetector>
   );
 });

@@ -39,7 +39,7 @@ export function ChartPanelFrame({
         </Text>
         {zoomButtons}
       </View>
-      <View className="-mt-1.5 min-h-6 flex-row flex-wrap gap-x-4">{readout}</View>
+      <View className="-mt-1.5 min-h-6 flex-row flex-wrap gap-x-3">{readout}</View>
       {children}
       <View className="mt-1 min-h-12 flex-row items-center justify-between gap-3">
         <View className="flex-row gap-1.5">{toggles}</View>

@@ -8,11 +8,11 @@ import type { Size } from "@/features/chart/chartLayout";
 import { PositionMarker } from "@/features/chart/components/PositionMarker";
 import { useLayoutSize } from "@/features/chart/hooks/useLayoutSize";
 import { useSettings } from "@/features/settings/hooks/useSettings";
+import { calculateHorizontalDistance } from "@/features/tracking/geography";
 import { formatLength } from "@/lib/formatNumber";
 import type { UnitSystem } from "@/lib/units";
 import type { TrackMapProps } from "@/services/map/trackMap";
 
-import { calculateHorizontalDistance } from "../geography";
 import { createScaleBar, createTrackProjection, type ScaleBar } from "../trackProjection";
 import { EndpointMarks, Grid, PassedTrack, WholeTrack } from "./TrackLayers";
 

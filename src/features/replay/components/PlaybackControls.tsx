@@ -36,7 +36,7 @@ const PlaybackButtons = memo(function PlaybackButtons({
   skipToNext,
 }: Omit<Playback, "t"> & { isAtStart: boolean; isAtEnd: boolean }): ReactNode {
   return (
-    <View className="-ml-3 flex-row items-center gap-1">
+    <View className="-ml-4 -mr-0.5 flex-row items-center">
       <IconButton
         icon="skip-back"
         label="Previous pitch"

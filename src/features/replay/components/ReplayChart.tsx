@@ -10,7 +10,7 @@ import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 
 import type { Playback } from "../playback";
 
-const CHART_HEIGHT = 140;
+const CHART_HEIGHT = 132;
 
 interface ReplayChartProps {
   timeline: ClimbTimeline;

@@ -6,7 +6,7 @@ import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 
 import { createPlaybackStore, type Playback } from "../playback";
 
-/** Faster than a figure can be read, and under a pixel of cursor movement on an hour's climb. */
+/** At 60×, one tick moves the cursor of a one-hour climb by less than a pixel. */
 const TICK_INTERVAL_MS = 50;
 
 /** Plays `timeline` in real time. Playback pauses when the app leaves the foreground. */

@@ -1,4 +1,7 @@
-import type { Coordinates } from "@/services/map/trackMap";
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
 
 const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
 
