@@ -1,5 +1,5 @@
 import { expect, openApp, openClimb, openTab, pressButton, test } from "./support/fixtures";
-import { dragBy } from "./support/gestures";
+import { dragBy, getPoint } from "./support/gestures";
 
 const getRow = (page, name) => page.getByRole("button", { name: new RegExp(`^${name}`) });
 
@@ -27,6 +27,26 @@ test("a row still opens after a cancelled swipe", async ({ page }) => {
   await getRow(page, "Sunny Wall").tap();
 
   await expect(page.getByRole("heading", { name: "Sunny Wall" })).toBeVisible();
+});
+
+test("a row still opens after a drag that is too short to delete it", async ({ page }) => {
+  await dragBy(page, getRow(page, "Sunny Wall"), { x: -30, y: 0 });
+
+  await getRow(page, "Sunny Wall").tap();
+
+  await expect(page.getByRole("heading", { name: "Sunny Wall" })).toBeVisible();
+});
+
+test("a swipe with a mouse asks to delete and doesn't open the climb", async ({ page }) => {
+  const { x, y } = await getPoint(getRow(page, "Sunny Wall"));
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x - 130, y, { steps: 10 });
+  await page.mouse.up();
+
+  await pressButton(page, "Cancel");
+
+  await expect(page.getByLabel("Search climbs")).toBeVisible();
 });
 
 test("a log row at the bottom edge scrolls its details into view", async ({ page }) => {

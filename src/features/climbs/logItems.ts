@@ -1,9 +1,8 @@
 import type { LogEntryKind } from "@/features/tracking/figures/logEntries";
 import type { LogEntry } from "@/features/tracking/timeline/timelineLog";
+import { ENTRY_KIND_LABELS } from "@/lib/labels";
 
 import { createPitchDiagram, type PitchLine } from "./pitchDiagram";
-
-const KIND_LABELS = { pitch: "Pitch", rappel: "Rappel", rest: "Rest" } as const;
 
 export type LogFilter = LogEntryKind | "all";
 
@@ -15,7 +14,7 @@ export interface LogItem {
 
 /** Formats as `Pitch 3`. */
 export function formatEntryTitle({ kind, number }: Pick<LogEntry, "kind" | "number">): string {
-  return `${KIND_LABELS[kind]} ${number}`;
+  return `${ENTRY_KIND_LABELS[kind]} ${number}`;
 }
 
 export function createLogItems(entries: readonly LogEntry[], filter: LogFilter): LogItem[] {

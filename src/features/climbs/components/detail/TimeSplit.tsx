@@ -26,7 +26,7 @@ export function TimeSplit({ summary }: { summary: ClimbSummary }): ReactNode {
           />
         ))}
       </View>
-      <View className="flex-row">
+      <View className="flex-row flex-wrap gap-3">
         {SEGMENT_TYPES.map((type) => (
           <Figure
             key={type}

@@ -35,32 +35,35 @@ export const ClimbRow = memo(function ClimbRow({
   const { climb, summary } = overview;
   return (
     <SwipeToDelete onSwipe={() => onDelete(climb)}>
-      <Pressable
-        role="button"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={() => onDelete(climb)}
-        onPress={() => onOpen(climb)}
-        className="flex-row items-center gap-3 bg-background px-4 py-3 active:bg-bar"
-      >
-        <View className="rounded-[10px] bg-panel p-1.5">
-          <HeightProfile points={overview.profile} size={THUMBNAIL_SIZE} />
-        </View>
-        <View className="flex-1 gap-px">
-          <Text variant="bodyStrong">{climb.name}</Text>
-          <Text variant="caption">
-            {formatStartDate(overview, DATE_PATTERNS.shortDay)} ·{" "}
-            {ROUTE_TYPE_LABELS[climb.routeType]}
-          </Text>
-          <Text variant="detail">
-            {formatLength(summary.heightM, units)} · {formatDuration(summary.durationMs)}
-          </Text>
-        </View>
-        {climb.sharedFrom ? (
-          <ClimbBadge icon="users" label="Shared" color="muted" />
-        ) : (
-          renderBadge(climb)
-        )}
-      </Pressable>
+      {(isSwiping) => (
+        <Pressable
+          role="button"
+          disabled={isSwiping}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={() => onDelete(climb)}
+          onPress={() => onOpen(climb)}
+          className="flex-row items-center gap-3 bg-background px-4 py-3 active:bg-bar"
+        >
+          <View className="rounded-[10px] bg-panel p-1.5">
+            <HeightProfile points={overview.profile} size={THUMBNAIL_SIZE} />
+          </View>
+          <View className="flex-1 gap-px">
+            <Text variant="bodyStrong">{climb.name}</Text>
+            <Text variant="caption">
+              {formatStartDate(overview, DATE_PATTERNS.shortDay)} ·{" "}
+              {ROUTE_TYPE_LABELS[climb.routeType]}
+            </Text>
+            <Text variant="detail">
+              {formatLength(summary.heightM, units)} · {formatDuration(summary.durationMs)}
+            </Text>
+          </View>
+          {climb.sharedFrom ? (
+            <ClimbBadge icon="users" label="Shared" color="muted" />
+          ) : (
+            renderBadge(climb)
+          )}
+        </Pressable>
+      )}
     </SwipeToDelete>
   );
 });

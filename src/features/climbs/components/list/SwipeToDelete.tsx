@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from "react";
+import { useRef, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
@@ -20,25 +20,28 @@ function renderDeleteHint(): ReactNode {
 
 interface SwipeToDeleteProps {
   onSwipe: () => void;
-  /** Must be opaque, since it covers the hint. */
-  children: ReactNode;
+  /** Renders an opaque row, which must ignore presses while `isSwiping` is true. */
+  children: (isSwiping: boolean) => ReactNode;
 }
 
 /** The row closes again on release, so a recycled list cell is never left open. */
 export function SwipeToDelete({ onSwipe, children }: SwipeToDeleteProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <Swipeable
       ref={swipeableRef}
       rightThreshold={SWIPE_THRESHOLD_PX}
       overshootRight={false}
       renderRightActions={renderDeleteHint}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         onSwipe();
       }}
     >
-      {children}
+      {children(isSwiping)}
     </Swipeable>
   );
 }
