@@ -75,7 +75,7 @@ export function EdgeHandle({
 
   return (
     <View className="absolute" style={touchArea}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View
           accessible
           role="slider"

@@ -1,8 +1,8 @@
 import type { TimeSpan } from "../figures/logEntries";
+import { calculateHorizontalDistance } from "../geography";
 import { INPUT_RANGES } from "../limits";
 import type { SampleView } from "./sampleView";
 
-const METRES_PER_DEGREE_OF_LATITUDE = 111_195;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The horizontal displacement must exceed the worse accuracy of its two fixes by this factor. */
 const MIN_ACCURACY_FACTOR = 2;
@@ -45,10 +45,4 @@ function findFix(
     if (lat !== null && lon !== null && gpsAccM !== null) return { lat, lon, gpsAccM, heightM };
   }
   return null;
-}
-
-/** Equirectangular approximation, which is exact to well under GPS accuracy over one pitch. */
-function calculateHorizontalDistance(first: PositionFix, last: PositionFix): number {
-  const eastDeg = (last.lon - first.lon) * Math.cos(first.lat * RADIANS_PER_DEGREE);
-  return Math.hypot(last.lat - first.lat, eastDeg) * METRES_PER_DEGREE_OF_LATITUDE;
 }

@@ -1,20 +1,11 @@
 import { containsTime } from "../figures/annotations";
-import type { Climb, ClimbRecord, PitchAnnotation } from "../types";
+import type { Climb, PitchAnnotation } from "../types";
 import type { ClimbTimeline } from "./climbTimeline";
 
 /**
- * Returns the trimmed, drift-corrected range as a record with no trim and no correction, whose
- * timeline gives the same figures. To convert the samples in slices, use `materializeClimb`,
- * `timeline.segments` and `timeline.getSamples(startIndex, endIndex)`.
+ * Returns the climb of the trimmed, drift-corrected range, with no trim and no correction. With
+ * `timeline.segments` and `timeline.getSamples()` it forms a record that gives the same figures.
  */
-export function materializeTimeline(timeline: ClimbTimeline): ClimbRecord {
-  return {
-    climb: materializeClimb(timeline),
-    segments: timeline.segments,
-    samples: timeline.getSamples(),
-  };
-}
-
 export function materializeClimb(timeline: ClimbTimeline): Climb {
   const { climb } = timeline;
   const hasNewOrigin = timeline.toRecordedTime(0) > 0 && timeline.sampleCount > 0;

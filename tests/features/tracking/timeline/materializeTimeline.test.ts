@@ -4,7 +4,7 @@ import {
   createClimbTimeline,
   type ClimbTimeline,
 } from "@/features/tracking/timeline/climbTimeline";
-import { materializeTimeline } from "@/features/tracking/timeline/materializeTimeline";
+import { materializeClimb } from "@/features/tracking/timeline/materializeTimeline";
 
 import { buildSegmentedRecord, TWO_PITCH_DAY, type Step } from "../buildSegmentedRecord";
 
@@ -19,8 +19,16 @@ const SHORT_DAY: Step[] = [
   ["rest", 25, 0.2],
 ];
 
+function materializeRecord(timeline: ClimbTimeline) {
+  return {
+    climb: materializeClimb(timeline),
+    segments: timeline.segments,
+    samples: timeline.getSamples(),
+  };
+}
+
 function materializeDay(climbOverrides) {
-  return materializeTimeline(
+  return materializeRecord(
     createClimbTimeline(buildSegmentedRecord(TWO_PITCH_DAY, climbOverrides)),
   );
 }
@@ -49,7 +57,7 @@ test("any trim and drift correction replays with equal figures at every second",
         );
         fc.pre(timeline.segments.length > 0);
         const received = createClimbTimeline(
-          JSON.parse(JSON.stringify(materializeTimeline(timeline))),
+          JSON.parse(JSON.stringify(materializeRecord(timeline))),
         );
         expect(listFiguresPerSecond(received)).toEqual(listFiguresPerSecond(timeline));
       },
