@@ -1,14 +1,11 @@
 import type { Settings } from "@/features/settings/types";
-import { calculateStartPressure } from "@/features/tracking/pressure";
+import { calculateStartPressure, STANDARD_PRESSURE_HPA } from "@/features/tracking/pressure";
 import { createTracker } from "@/features/tracking/tracker";
 import type { Climb, DetectionSettings } from "@/features/tracking/types";
 import { ROUTE_TYPE_LABELS } from "@/lib/labels";
 
 import { createRecordingSession, type RecordingSession } from "./recordingSession";
 import type { RecordingDependencies, StartRequest } from "./types";
-
-/** Stored until the first sample where no reading preceded Start. */
-const STANDARD_PRESSURE_HPA = 1013.25;
 
 function selectDetectionSettings(settings: Settings): DetectionSettings {
   return {
@@ -33,6 +30,7 @@ export function startSession(
     createdAt: new Date(clock.getEpochMs()).toISOString(),
     utcOffsetMin: clock.getUtcOffsetMin(),
     bodyKg: settings.bodyKg,
+    // Where no reading preceded Start, the first sample replaces the standard pressure.
     startPressureHpa: startPressureHpa ?? STANDARD_PRESSURE_HPA,
     status: "recording",
     revision: 1,
