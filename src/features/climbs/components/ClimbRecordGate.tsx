@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { Screen } from "@/components/common/Screen";
 import type { ClimbRecord } from "@/features/tracking/types";
 
-import { useClimbRecord } from "../hooks/useClimbQueries";
 import { ClimbQueryFallback } from "./ClimbQueryFallback";
+import { useClimbRecord } from "../hooks/useClimbQueries";
 
 interface ClimbRecordGateProps {
   climbId: string;

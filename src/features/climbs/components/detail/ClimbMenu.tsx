@@ -6,8 +6,8 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import type { Climb } from "@/features/tracking/types";
 
-import { useClimbRecord } from "../../hooks/useClimbQueries";
 import { ClimbNoteSheet } from "./ClimbNoteSheet";
+import { useClimbRecord } from "../../hooks/useClimbQueries";
 
 interface ClimbMenuProps {
   climb: Climb;

@@ -14,11 +14,11 @@ import { useScrollIntoView } from "../../hooks/useScrollIntoView";
 import { createLogItems, type LogFilter, type LogItem } from "../../logItems";
 import type { ClimbOverview } from "../../types";
 import { ClimbQueryFallback } from "../ClimbQueryFallback";
+import { ClimbTitle } from "./ClimbTitle";
+import { OverviewSection } from "./OverviewSection";
 import { LogFilters } from "../log/LogFilters";
 import { LogRow } from "../log/LogRow";
 import { PitchDetailsSheet } from "../log/PitchDetailsSheet";
-import { ClimbTitle } from "./ClimbTitle";
-import { OverviewSection } from "./OverviewSection";
 
 const SECTION_OPTIONS = [
   { value: "overview", label: "Overview" },

@@ -4,10 +4,10 @@ import { Notice } from "@/components/common/Notice";
 import { Panel } from "@/components/ui/Panel";
 import { Text } from "@/components/ui/Text";
 
-import type { ClimbOverview } from "../../types";
 import { HeadlineFigures } from "./HeadlineFigures";
 import { SummaryPanels } from "./SummaryPanels";
 import { TimeSplit } from "./TimeSplit";
+import type { ClimbOverview } from "../../types";
 
 const DRIFT_MESSAGE = "Over a long day, weather can shift the heights by several metres.";
 

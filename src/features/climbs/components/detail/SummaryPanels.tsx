@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from "react";
-import { View } from "react-native";
 
 import { Figure } from "@/components/common/Figure";
 import { Panel } from "@/components/ui/Panel";

@@ -6,11 +6,11 @@ import { EmptyState } from "@/components/common/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
 
+import { ClimbRow, type ClimbRowHandlers } from "./ClimbRow";
+import { MonthHeading } from "./MonthHeading";
 import { createClimbListItems, type ClimbListItem } from "../../climbListItems";
 import { createClimbSearch } from "../../climbSearch";
 import type { ClimbOverview } from "../../types";
-import { ClimbRow, type ClimbRowHandlers } from "./ClimbRow";
-import { MonthHeading } from "./MonthHeading";
 
 interface SeparatorProps {
   leadingItem: ClimbListItem;

@@ -7,11 +7,11 @@ import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 import type { LogEntry } from "@/features/tracking/timeline/timelineLog";
 import { mergeClassNames } from "@/lib/classNames";
 
-import type { LogItem } from "../../logItems";
 import { LogEntryChart } from "./LogEntryChart";
 import { LogEntrySummary } from "./LogEntrySummary";
 import { PitchLineGraphic } from "./PitchLineGraphic";
 import { SegmentList } from "./SegmentList";
+import type { LogItem } from "../../logItems";
 
 const MIN_ROW_HEIGHT = 54;
 /** In the diagram, the row of the longest pitch is taller by this much. */
