@@ -29,9 +29,6 @@ export const ChartCanvas = memo(function ChartCanvas({
   plot,
   geometry,
 }: ChartCanvasProps): ReactNode {
-  const unclippedTimeTicks = geometry.timeTicks.filter(
-    ({ position, label }) => position + (label.length * AXIS_CHARACTER_WIDTH) / 2 <= size.width,
-  );
   return (
     <Svg width={size.width} height={size.height}>
       <ValueAxis ticks={geometry.height.ticks} plot={plot} />
@@ -46,8 +43,13 @@ export const ChartCanvas = memo(function ChartCanvas({
           <StateLines paths={paths} strokeWidth={1.5} />
         </G>
       ))}
-      {unclippedTimeTicks.map(({ position, label }) => (
-        <AxisLabel key={label} x={position} y={size.height - BASELINE_OFFSET} textAnchor="middle">
+      {geometry.timeTicks.map(({ position, label }) => (
+        <AxisLabel
+          key={label}
+          x={Math.min(position, size.width - (label.length * AXIS_CHARACTER_WIDTH) / 2)}
+          y={size.height - BASELINE_OFFSET}
+          textAnchor="middle"
+        >
           {label}
         </AxisLabel>
       ))}
