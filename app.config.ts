@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config";
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from "expo/config-plugins";
 
 import type * as Theme from "./src/lib/theme";
 
@@ -99,4 +100,12 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
 };
 
-export default config;
+/** In a right-to-left locale, Android would mirror a chart's cursor and handles but not its SVG. */
+const withLeftToRightLayout: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$["android:supportsRtl"] = "false";
+    return modConfig;
+  });
+
+export default withLeftToRightLayout(config);

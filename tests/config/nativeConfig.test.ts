@@ -87,6 +87,24 @@ describe("Android", () => {
     expect(config.application.$["android:allowBackup"]).toBe("false");
   });
 
+  test("keeps the Activity when a Bluetooth remote connects or the text size changes", () => {
+    const changes = config.application.activity[0].$["android:configChanges"].split("|");
+
+    expect(changes).toEqual(
+      expect.arrayContaining([
+        "keyboard",
+        "keyboardHidden",
+        "navigation",
+        "touchscreen",
+        "fontScale",
+      ]),
+    );
+  });
+
+  test("lays out left to right in every locale", () => {
+    expect(config.application.$["android:supportsRtl"]).toBe("false");
+  });
+
   test("opens halfrope links, JSON files and octet-stream files", () => {
     const filters = config.application.activity[0]["intent-filter"];
 
