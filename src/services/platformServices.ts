@@ -5,6 +5,7 @@ import { createAndroidAudioFocus } from "./audio/androidAudioFocus";
 import { createExpoAudioOutput } from "./audio/expoAudioOutput";
 import { createIosAudioFocus } from "./audio/iosAudioFocus";
 import { installSpeechEngineRecovery } from "./audio/speechEngineRecovery";
+import { createAndroidTonePlayers, createIosTonePlayers } from "./audio/tonePlayers";
 import { TONE_SOURCES } from "./audio/toneSources";
 import { createNativeClock } from "./clock/nativeClock";
 import { createAndroidPressureSource } from "./pressure/androidPressureSource";
@@ -28,12 +29,13 @@ type PlatformServices = Pick<
 export function createAndroidServices(apiLevel: number): PlatformServices {
   const nativeModule = loadRecordingModule<AndroidRecordingModule>();
   const audioFocus = createAndroidAudioFocus(nativeModule);
+  const tonePlayers = createAndroidTonePlayers(nativeModule, TONE_SOURCES);
   const clock = createNativeClock(nativeModule);
   const activitySource = createExpoPressureSource(clock);
   const serviceRunningStore = createStore<boolean>(() => false);
   installSpeechEngineRecovery(nativeModule);
   return {
-    audioOutput: createExpoAudioOutput(nativeModule, audioFocus, TONE_SOURCES),
+    audioOutput: createExpoAudioOutput(nativeModule, audioFocus, tonePlayers),
     clock,
     pressureSource: createAndroidPressureSource(nativeModule, activitySource, serviceRunningStore),
     recordingService: createAndroidRecordingService(nativeModule, serviceRunningStore, apiLevel),
@@ -44,9 +46,10 @@ export function createAndroidServices(apiLevel: number): PlatformServices {
 export function createIosServices(): PlatformServices {
   const nativeModule = loadRecordingModule<IosRecordingModule>();
   const audioFocus = createIosAudioFocus();
+  const tonePlayers = createIosTonePlayers(TONE_SOURCES);
   const clock = createNativeClock(nativeModule);
   return {
-    audioOutput: createExpoAudioOutput(nativeModule, audioFocus, TONE_SOURCES),
+    audioOutput: createExpoAudioOutput(nativeModule, audioFocus, tonePlayers),
     clock,
     pressureSource: createExpoPressureSource(clock),
     recordingService: createIosRecordingService(nativeModule),

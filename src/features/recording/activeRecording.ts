@@ -110,7 +110,6 @@ export function createActiveRecording(
   function runPeriodicTasks(previousT: number, t: number): void {
     const isDue = (intervalMs: number): boolean => hasCrossedInterval(previousT, t, intervalMs);
     const voiceIntervalMs = getSettings().voiceIntervalMin * 60_000;
-    announcer.checkTimeout();
     if (voiceIntervalMs > 0 && isDue(voiceIntervalMs) && !session.isPaused())
       feedback.speakStatus();
     if (isDue(PUBLISH_INTERVAL_MS)) publishStatus();

@@ -8,8 +8,8 @@ import { createAnnouncer, type Announcer } from "./announcer";
 const AnnouncerContext = createContext<Announcer | null>(null);
 
 export function AnnouncerProvider({ children }: { children: ReactNode }): ReactNode {
-  const { audioOutput, clock } = useServices();
-  const [announcer] = useState(() => createAnnouncer(audioOutput, clock));
+  const { audioOutput } = useServices();
+  const [announcer] = useState(() => createAnnouncer(audioOutput));
   return <AnnouncerContext value={announcer}>{children}</AnnouncerContext>;
 }
 

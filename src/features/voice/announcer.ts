@@ -1,19 +1,8 @@
 import type { AudioOutput } from "@/services/audio/audioOutput";
-import type { Clock } from "@/services/clock/clock";
-
-const CONTROL_TIMEOUT_MS = 1000;
-const TONE_TIMEOUT_MS = 4000;
-/** Exceeds the duration of a status with every item. */
-const SPEECH_TIMEOUT_MS = 60_000;
 
 interface Announcement {
   kind: "warning" | "notice" | "status";
   composeText: () => string;
-}
-
-interface PlaybackStep {
-  execute: () => Promise<void>;
-  timeoutMs: number;
 }
 
 /** The only owner of audio focus and of the speech queue. */
@@ -24,40 +13,29 @@ export interface Announcer {
   announceNotice: (text: string) => void;
   /** Replaces any other status and plays last. `composeText` is called when its speech begins. */
   announceStatus: (composeText: () => string) => void;
-  /** Abandons an audio call that has exceeded its timeout. The caller's ticks replace a timer. */
-  checkTimeout: () => void;
   cancelAnnouncements: () => void;
   cancelStatus: () => void;
 }
 
-export function createAnnouncer(audioOutput: AudioOutput, clock: Clock): Announcer {
+export function createAnnouncer(audioOutput: AudioOutput): Announcer {
   let current: Announcement | null = null;
   let queuedNotices: Announcement[] = [];
   let queuedStatus: Announcement | null = null;
-  let pendingStep: { deadlineMs: number; resolve: () => void } | null = null;
 
-  function listSteps({ kind, composeText }: Announcement): PlaybackStep[] {
-    const toneName = kind === "warning" ? "warning" : "prompt";
+  function listSteps({ kind, composeText }: Announcement): (() => Promise<void>)[] {
     return [
-      { execute: () => audioOutput.stopPlayback(), timeoutMs: CONTROL_TIMEOUT_MS },
-      { execute: () => audioOutput.acquireFocus(), timeoutMs: CONTROL_TIMEOUT_MS },
-      { execute: () => audioOutput.playTone(toneName), timeoutMs: TONE_TIMEOUT_MS },
-      { execute: () => audioOutput.speakText(composeText()), timeoutMs: SPEECH_TIMEOUT_MS },
+      () => audioOutput.stopPlayback(),
+      () => audioOutput.acquireFocus(),
+      () => audioOutput.playTone(kind === "warning" ? "warning" : "prompt"),
+      () => audioOutput.speakText(composeText()),
     ];
-  }
-
-  /** Resolves on a failure too, because each later step is useful without this one. */
-  function runStep({ execute, timeoutMs }: PlaybackStep): Promise<void> {
-    return new Promise((resolve) => {
-      pendingStep = { deadlineMs: clock.getMonotonicMs() + timeoutMs, resolve };
-      execute().then(resolve, () => resolve());
-    });
   }
 
   async function playAnnouncement(announcement: Announcement): Promise<void> {
     current = announcement;
-    for (const step of listSteps(announcement)) {
-      await runStep(step);
+    for (const runStep of listSteps(announcement)) {
+      // Each later step is useful even if this one fails.
+      await Promise.allSettled([runStep()]);
       if (current !== announcement) return;
     }
     playNext();
@@ -86,9 +64,6 @@ export function createAnnouncer(audioOutput: AudioOutput, clock: Clock): Announc
       const status: Announcement = { kind: "status", composeText };
       if (isInterruptible()) void playAnnouncement(status);
       else queuedStatus = status;
-    },
-    checkTimeout() {
-      if (pendingStep && clock.getMonotonicMs() >= pendingStep.deadlineMs) pendingStep.resolve();
     },
     cancelAnnouncements() {
       queuedNotices = [];

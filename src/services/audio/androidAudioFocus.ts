@@ -6,8 +6,6 @@ import type { AndroidRecordingModule } from "../../../modules/recording-service/
 export function createAndroidAudioFocus(nativeModule: AndroidRecordingModule): AudioFocus {
   const mutex = new Mutex();
   return {
-    // Each player has a media session, which would receive the headset button.
-    retainedPlayerCount: 0,
     acquireFocus: () =>
       mutex.runExclusive(async () => {
         // In other modes expo-audio requests focus itself, and plays no tone if that is refused.

@@ -2,10 +2,7 @@ import { setAudioModeAsync, type InterruptionMode } from "expo-audio";
 
 import type { AudioOutput } from "./audioOutput";
 
-export interface AudioFocus extends Pick<AudioOutput, "acquireFocus" | "releaseFocus"> {
-  /** How many finished tone players must outlive `releaseFocus`. */
-  retainedPlayerCount: number;
-}
+export type AudioFocus = Pick<AudioOutput, "acquireFocus" | "releaseFocus">;
 
 export function setInterruptionMode(interruptionMode: InterruptionMode): Promise<void> {
   return setAudioModeAsync({

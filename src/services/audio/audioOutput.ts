@@ -1,7 +1,10 @@
 /** `prompt` is the short tone that wakes a Bluetooth headset before speech. */
 export type ToneName = "prompt" | "warning";
 
-/** No method depends on a JavaScript timer, because Android freezes those with the screen off. */
+/**
+ * A focus or playback call that stalls rejects after a timeout. No method depends on a JavaScript
+ * timer, because Android freezes those with the screen off.
+ */
 export interface AudioOutput {
   /** Ducks other apps' audio until `releaseFocus`. */
   acquireFocus: () => Promise<void>;

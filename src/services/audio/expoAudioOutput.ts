@@ -1,12 +1,13 @@
-import { createAudioPlayer, type AudioPlayer, type AudioSource } from "expo-audio";
 import * as Speech from "expo-speech";
 
 import { createEmitter } from "@/lib/emitter";
 
 import type { AudioFocus } from "./audioFocus";
 import type { AudioOutput, ToneName } from "./audioOutput";
+import type { TonePlayers } from "./tonePlayers";
 import type { RecordingModule } from "../../../modules/recording-service/types";
 
+const CONTROL_TIMEOUT_MS = 1500;
 const TONE_TIMEOUT_MS = 3000;
 const SPEECH_BASE_TIMEOUT_MS = 8000;
 const SPEECH_TIMEOUT_PER_CHARACTER_MS = 200;
@@ -19,37 +20,36 @@ type PlaybackStarter = (onEnd: () => void, onError: (error: Error) => void) => v
 export function createExpoAudioOutput(
   nativeModule: RecordingModule,
   audioFocus: AudioFocus,
-  toneSources: Record<ToneName, AudioSource>,
+  tonePlayers: TonePlayers,
 ): AudioOutput {
   const stopRequests = createEmitter<void>();
-  const finishedPlayers: AudioPlayer[] = [];
 
-  /** A phone call, an unplugged headset or a crashed speech engine ends playback with no event. */
-  function runPlayback(timeoutMs: number, startPlayback: PlaybackStarter): Promise<void> {
-    let unsubscribe = (): void => undefined;
-    return new Promise<void>((resolve, reject) => {
-      unsubscribe = stopRequests.subscribe(resolve);
-      nativeModule
-        .waitForTimeout(timeoutMs)
-        .then(() => reject(new Error(`playback did not end within ${timeoutMs} ms`)), reject);
-      startPlayback(resolve, reject);
-    }).finally(() => unsubscribe());
+  /** A phone call, an unplugged headset or a crashed speech engine can leave `operation` pending. */
+  function applyTimeout(operation: Promise<void>, timeoutMs: number): Promise<void> {
+    const timeout = nativeModule.waitForTimeout(timeoutMs).then(() => {
+      throw new Error(`audio operation did not end within ${timeoutMs} ms`);
+    });
+    return Promise.race([operation, timeout]);
   }
 
-  async function playTone(toneName: ToneName): Promise<void> {
-    const player = createAudioPlayer(toneSources[toneName], { keepAudioSessionActive: true });
-    try {
-      await runPlayback(TONE_TIMEOUT_MS, (onEnd, onError) => {
-        player.addListener("playbackStatusUpdate", ({ didJustFinish, error }) => {
-          if (error) onError(new Error(`tone "${toneName}" failed: ${error}`));
-          else if (didJustFinish) onEnd();
-        });
-        player.play();
-      });
-    } finally {
-      player.pause();
-      finishedPlayers.push(player);
-    }
+  function runPlayback(timeoutMs: number, startPlayback: PlaybackStarter): Promise<void> {
+    let unsubscribe = (): void => undefined;
+    const playback = new Promise<void>((resolve, reject) => {
+      unsubscribe = stopRequests.subscribe(resolve);
+      startPlayback(resolve, reject);
+    });
+    return applyTimeout(playback, timeoutMs).finally(unsubscribe);
+  }
+
+  function playTone(toneName: ToneName): Promise<void> {
+    let stopTone = (): void => undefined;
+    return runPlayback(TONE_TIMEOUT_MS, (onEnd, onError) => {
+      stopTone = tonePlayers[toneName](onEnd, onError);
+    }).finally(() => stopTone());
+  }
+
+  function stopSpeech(): Promise<void> {
+    return applyTimeout(Speech.stop(), CONTROL_TIMEOUT_MS);
   }
 
   async function speakText(text: string): Promise<void> {
@@ -60,23 +60,19 @@ export function createExpoAudioOutput(
       );
     } catch (error) {
       // The engine queues utterances, so a stalled one would block each later one.
-      await Speech.stop();
+      await stopSpeech();
       throw error;
     }
   }
 
   return {
-    acquireFocus: audioFocus.acquireFocus,
-    releaseFocus() {
-      const releaseCount = finishedPlayers.length - audioFocus.retainedPlayerCount;
-      for (const player of finishedPlayers.splice(0, releaseCount)) player.release();
-      return audioFocus.releaseFocus();
-    },
+    acquireFocus: () => applyTimeout(audioFocus.acquireFocus(), CONTROL_TIMEOUT_MS),
+    releaseFocus: () => applyTimeout(audioFocus.releaseFocus(), CONTROL_TIMEOUT_MS),
     playTone,
     speakText,
     stopPlayback() {
       stopRequests.emit();
-      return Speech.stop();
+      return stopSpeech();
     },
     getVolume: () => nativeModule.getMediaVolume(),
   };

@@ -34,8 +34,6 @@ export function createIosAudioFocus(): IosAudioFocus {
   }
 
   return {
-    // Releasing the last player deactivates the session, even an exclusive one.
-    retainedPlayerCount: 1,
     acquireFocus: () => updateSession({ hasFocus: true }),
     releaseFocus: () => updateSession({ hasFocus: false }),
     setExclusive: (isExclusive) => updateSession({ isExclusive }),

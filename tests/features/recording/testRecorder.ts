@@ -65,7 +65,7 @@ export async function launchRecorder({ services = createTestServices(), settings
     recorder.controller = createRecordingController({
       services,
       database: recorder.database,
-      announcer: createAnnouncer(services.audioOutput, services.clock),
+      announcer: createAnnouncer(services.audioOutput),
       settings: { ...DEFAULT_SETTINGS, ...settings },
       onClimbFinished: () => undefined,
     });
