@@ -1,5 +1,6 @@
 import { matchMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState, type ReactNode } from "react";
+import { toast } from "sonner-native";
 
 import { useDatabase } from "@/db/DatabaseContext";
 import { climbQueryKeys, REVISION_SAVE_MUTATION_KEY } from "@/features/climbs/queryKeys";
@@ -25,6 +26,9 @@ export function CloudProvider({ children }: { children: ReactNode }): ReactNode 
         const queryKeys = [climbQueryKeys.overviews, ...climbIds.map(climbQueryKeys.getRecordKey)];
         for (const queryKey of queryKeys) void queryClient.invalidateQueries({ queryKey });
       },
+      // The stored notice can be off screen at the moment that the open climb changes.
+      onConflict: (description) =>
+        toast.warning("Your version was kept as a copy", { description }),
     }),
   );
 

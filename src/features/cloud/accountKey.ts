@@ -15,9 +15,9 @@ export const accountKeySchema = z
   .overwrite((text) => normalizeCode(text).toLowerCase())
   .min(1, "Enter the code from your other phone")
   .regex(/^[0-9a-f]*$/, "A code has only the digits 0 to 9 and the letters A to F")
-  .length(KEY_LENGTH, {
-    error: ({ input }) =>
-      `A code has ${KEY_LENGTH} characters, and this one has ${String(input).length}`,
+  .superRefine(({ length }, context) => {
+    if (length === KEY_LENGTH) return;
+    context.addIssue(`A code has ${KEY_LENGTH} characters, and this one has ${length}`);
   });
 
 export function generateAccount(randomSource: RandomSource): CloudAccount {

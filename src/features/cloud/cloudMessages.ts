@@ -1,5 +1,5 @@
 import { describePackageError, PackageError } from "@/features/climbPackage/packageError";
-import { CloudError, type CloudErrorCode } from "@/services/cloud/cloudError";
+import { CloudError, hasCloudErrorCode, type CloudErrorCode } from "@/services/cloud/cloudError";
 
 import type { SyncNotice } from "./types";
 
@@ -15,7 +15,7 @@ export const CLOUD_FAILURES: Record<CloudErrorCode, NoticeText> = {
   },
   offline: {
     title: "No connection to the cloud",
-    message: "Try again when you have signal or Wi-Fi.",
+    message: "Try again when you're back online.",
   },
   timeout: {
     title: "The cloud took too long to answer",
@@ -64,6 +64,13 @@ export function describeCloudFailure(error: unknown): NoticeText {
     title: "Your phone couldn't save the change",
     message: "Check that it has free storage, then try again.",
   };
+}
+
+export function describeUploadFailure(error: unknown): NoticeText {
+  const { title, message } = describeCloudFailure(error);
+  const isTransient = hasCloudErrorCode(error, "offline", "timeout", "rateLimited", "serverError");
+  const advice = isTransient ? "Halfrope tries again each time you open it." : message;
+  return { title, message: `The climb is safe on this phone. ${advice}` };
 }
 
 export function describeShareDownloadError({ code }: CloudError): NoticeText {

@@ -9,6 +9,8 @@ export interface CloudDependencies extends Pick<
   database: Database;
   /** Called after the stored climbs with these ids were inserted or replaced. */
   onClimbsStored: (climbIds: string[]) => void;
+  /** Called after a conflict has moved the local version to a copy. */
+  onConflict: (copyName: string) => void;
 }
 
 /** The dependencies of the requests of one registered account. */

@@ -106,10 +106,11 @@ test("a conflict is announced, and the list shows both versions", async () => {
   await saveNote("Cold start");
 
   expect(await screen.findByText("Both versions were kept")).toBeOnTheScreen();
+  expect(screen.getByText("Your version was kept as a copy")).toBeOnTheScreen();
   await pressButton("Got it");
   await pressButton("Back");
   expect(screen.getByText("Raven Direct")).toBeOnTheScreen();
-  expect(screen.getByText("Raven Slab (second version)")).toBeOnTheScreen();
+  expect(await findButton(/^Raven Slab \(second version\)/)).toBeOnTheScreen();
   expect(screen.queryByText("Both versions were kept")).toBeNull();
 });
 

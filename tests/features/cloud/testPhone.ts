@@ -35,7 +35,12 @@ export async function createPhone({
   records = [],
 } = {}) {
   const database = await openTestDatabase({ driver: services.databaseDriver, records });
-  const controller = createCloudController({ ...services, database, onClimbsStored() {} });
+  const controller = createCloudController({
+    ...services,
+    database,
+    onClimbsStored() {},
+    onConflict() {},
+  });
   const { getState } = controller.store;
 
   async function listClimbs() {

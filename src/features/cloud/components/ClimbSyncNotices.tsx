@@ -1,14 +1,16 @@
 import type { ReactNode } from "react";
 
-import { CloudFailureNotice } from "./CloudFailureNotice";
+import { Notice } from "@/components/common/Notice";
+
+import { describeUploadFailure } from "../cloudMessages";
 import { SyncNoticePanel } from "./SyncNoticePanel";
 import { useCloudState, useSyncStatus } from "../hooks/useCloud";
 
 export function UploadFailureNotice({ climbId }: { climbId: string }): ReactNode {
   const status = useSyncStatus(climbId);
   const error = useCloudState(({ itemErrors, syncError }) => itemErrors.get(climbId) ?? syncError);
-  if (status !== "notSynced") return null;
-  return <CloudFailureNotice error={error} consequence="The climb is safe on this phone." />;
+  if (status !== "notSynced" || error === null) return null;
+  return <Notice severity="warning" icon="cloud-off" {...describeUploadFailure(error)} />;
 }
 
 /** Tells of one climb's conflict, and why its upload failed. */

@@ -26,13 +26,14 @@ export function CloudCopySheet({ climbId, onClose }: CloudCopySheetProps): React
   const syncedAt = useCloudState(({ syncStates }) => syncStates.get(climbId)?.syncedAt);
   const removal = useMutation({ mutationFn: useCloudController().removeCloudCopy });
   const [isConfirming, setIsConfirming] = useState(false);
+  const removalLabel = syncedAt ? "Remove from the cloud" : "Stop saving to the cloud";
 
   if (isConfirming) {
     return (
       <ConfirmationDialog
-        title="Remove from the cloud?"
+        title={`${removalLabel}?`}
         message="The climb stays on this phone. Any share code for it stops working."
-        confirmLabel="Remove"
+        confirmLabel={syncedAt ? "Remove" : "Stop saving"}
         isDestructive
         isBusy={removal.isPending}
         onConfirm={() => removal.mutate(climbId, { onSuccess: onClose })}
@@ -59,7 +60,7 @@ export function CloudCopySheet({ climbId, onClose }: CloudCopySheetProps): React
         />
         <ButtonRow
           icon="trash-2"
-          label="Remove from the cloud"
+          label={removalLabel}
           color="destructive"
           disabled={status === "localOnly"}
           onPress={() => setIsConfirming(true)}

@@ -24,20 +24,23 @@ export async function pullClimb(session: CloudSession, climbId: string): Promise
   const version = await downloadCloudVersion(session, climbId);
   const equalRevision = await findEqualRevision(session, version.record);
 
-  await session.database.runTransaction(async (transaction) => {
+  const copyName = await session.database.runTransaction(async (transaction) => {
     // Read again, because the user can edit or delete the climb during the download.
     const state = await findSyncState(transaction, climbId);
     const climb = await findClimb(transaction, climbId);
-    if (state === null || climb === null) return;
+    if (state === null || climb === null) return null;
     if (climb.revision === equalRevision) {
-      return markVersionSynced(transaction, version, equalRevision);
+      await markVersionSynced(transaction, version, equalRevision);
+      return null;
     }
-    if (!canFastForward(state, version)) {
-      await keepConflictingVersion(transaction, climb, session.randomSource.createUuid());
-    }
+    const name = canFastForward(state, version)
+      ? null
+      : await keepConflictingVersion(transaction, climb, session.randomSource.createUuid());
     await storeCloudVersion(transaction, version);
+    return name;
   });
   session.onClimbsStored([climbId]);
+  if (copyName !== null) session.onConflict(copyName);
 }
 
 /** A cloud revision that didn't increase is no successor: the server may have restored a backup. */
@@ -68,15 +71,17 @@ async function findEqualRevision(
   return storedHash === cloudHash ? climb.revision : null;
 }
 
+/** Returns the name of the copy. */
 async function keepConflictingVersion(
   transaction: Transaction,
   climb: Climb,
   copyId: string,
-): Promise<void> {
+): Promise<string> {
   const name = createCopyName(climb.name);
   await copyClimb(transaction, climb.id, { id: copyId, name });
   await startSyncingClimb(transaction, copyId);
   await saveNotice(transaction, { climbId: climb.id, kind: "conflict", climbName: name });
+  return name;
 }
 
 function createCopyName(name: string): string {
