@@ -24,6 +24,32 @@ const IMPURE_IMPORTS = {
   message: "features/tracking/ is pure: no React, Expo, database or other feature.",
 };
 
+/** A feature imports only the features before it, so features form no import cycle. */
+const FEATURE_ORDER = [
+  "tracking",
+  "settings",
+  "chart",
+  "map",
+  "slope",
+  "voice",
+  "triggers",
+  "climbs",
+  "recording",
+  "replay",
+  "editing",
+  "logbook",
+  "climbPackage",
+  "cloud",
+  "sharing",
+];
+
+const featureZones = FEATURE_ORDER.map((feature, index) => ({
+  target: `./src/features/${feature}`,
+  from: "./src/features",
+  except: FEATURE_ORDER.slice(0, index + 1).map((name) => `./${name}`),
+  message: `${feature} may import only the features before it in FEATURE_ORDER.`,
+}));
+
 function restrictImports(files, patterns) {
   return { files, rules: { "no-restricted-imports": ["error", { patterns }] } };
 }
@@ -70,7 +96,10 @@ module.exports = defineConfig([
   },
   {
     files: ["src/**"],
-    rules: { "import/no-cycle": ["error", { ignoreExternal: true }] },
+    rules: {
+      "import/no-cycle": ["error", { ignoreExternal: true }],
+      "import/no-restricted-paths": ["error", { zones: featureZones }],
+    },
   },
   restrictImports(["index.ts", "src/**"], [DEV_IMPORTS, SCREEN_IMPORTS, SQL_IMPORTS]),
   restrictImports(["src/navigation/**"], [DEV_IMPORTS, SQL_IMPORTS]),
