@@ -18,7 +18,7 @@ export type ScenarioName = (typeof SCENARIO_NAMES)[number];
 const launchOptionsSchema = z.object({
   scenario: z.enum(SCENARIO_NAMES).optional(),
   /** Simulated seconds per second while recording. 0 stops the simulated clock. */
-  speed: z.coerce.number().min(0).default(30),
+  speed: z.coerce.number().min(0).default(100),
   panel: z.enum(["visible", "hidden"]).default("visible"),
   climbs: z.enum(CLIMB_SET_NAMES).optional(),
   units: z.enum(UNIT_SYSTEMS).optional(),

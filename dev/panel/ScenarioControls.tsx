@@ -23,7 +23,7 @@ const SCENARIO_LABELS: Record<ScenarioName, string> = {
   noSensor: "No sensor",
 };
 
-const SPEED_OPTIONS = [0, 1, 10, 30, 300].map((value) => ({ value, label: `${value}×` }));
+const SPEED_OPTIONS = [0, 1, 10, 100, 300].map((value) => ({ value, label: `${value}×` }));
 
 // The app checks for a sensor once per launch.
 function relaunchApp(): void {
