@@ -135,6 +135,17 @@ paths:
         "500": { $ref: "#/components/responses/InternalError" }
         "503": { $ref: "#/components/responses/Unavailable" }
         "507": { $ref: "#/components/responses/InsufficientStorage" }
+    delete:
+      operationId: deleteAllShares
+      summary: Revoke all of the account's shares
+      description: Lets a phone revoke the codes that another phone created and only it knows.
+      responses:
+        "204":
+          description: The account has no share left.
+        "401": { $ref: "#/components/responses/Unauthorized" }
+        "429": { $ref: "#/components/responses/RateLimited" }
+        "500": { $ref: "#/components/responses/InternalError" }
+        "503": { $ref: "#/components/responses/Unavailable" }
   /shares/{code}:
     parameters:
       - name: code

@@ -43,6 +43,7 @@ func TestProtectedRoutesRequireRegisteredKey(t *testing.T) {
 		assertError(t, unregistered.deleteClimb(climbID, noETag), 401, "unauthorized")
 		assertError(t, unregistered.postShare(newPackage(climbID, 1)), 401, "unauthorized")
 		assertError(t, unregistered.deleteShare("0123456789AB"), 401, "unauthorized")
+		assertError(t, unregistered.deleteAllShares(), 401, "unauthorized")
 	}
 	assert.Len(t, server.readFiles(t), 1)
 }

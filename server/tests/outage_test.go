@@ -25,6 +25,7 @@ func TestRequestsFailWhileDatabaseIsDownAndRecoverWithoutRestart(t *testing.T) {
 		owner.postShare(newPackage(climbID, 1)),
 		owner.getShare(code),
 		owner.deleteShare(code),
+		owner.deleteAllShares(),
 	} {
 		assertError(t, actual, 503, "unavailable")
 	}

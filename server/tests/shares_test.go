@@ -68,6 +68,39 @@ func TestRevokeRemovesOnlyThatShareAndItsFile(t *testing.T) {
 	assert.Len(t, server.readFiles(t), 1)
 }
 
+func TestRevokeAllRemovesEachShareAndItsFile(t *testing.T) {
+	server := startServer(t)
+	owner := server.registerClient()
+	firstCode := owner.mustPostShare(newPackage(climbID, 1))
+	secondCode := owner.mustPostShare(newPackage(otherClimbID, 1))
+
+	assert.Equal(t, 204, owner.deleteAllShares().status)
+
+	assertError(t, owner.getShare(firstCode), 404, "not_found")
+	assertError(t, owner.getShare(secondCode), 404, "not_found")
+	assert.Empty(t, server.readFiles(t))
+}
+
+func TestRevokeAllKeepsSavedClimbs(t *testing.T) {
+	owner := startServer(t).registerClient()
+	owner.mustPutClimb(climbID, newPackage(climbID, 1), noETag)
+	owner.mustPostShare(newPackage(climbID, 1))
+
+	owner.deleteAllShares()
+
+	assert.Equal(t, newPackage(climbID, 1), owner.getClimb(climbID).body)
+}
+
+func TestRevokeAllKeepsSharesOfOtherAccounts(t *testing.T) {
+	server := startServer(t)
+	owner := server.registerClient()
+	code := owner.mustPostShare(newPackage(climbID, 1))
+
+	assert.Equal(t, 204, server.registerClient().deleteAllShares().status)
+
+	assert.Equal(t, 200, owner.getShare(code).status)
+}
+
 func TestDeleteClimbRevokesOnlyItsShares(t *testing.T) {
 	server := startServer(t)
 	owner := server.registerClient()

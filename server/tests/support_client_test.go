@@ -122,6 +122,10 @@ func (c client) deleteShare(code string) response {
 	return c.send(c.newRequest(http.MethodDelete, "/shares/"+code, nil))
 }
 
+func (c client) deleteAllShares() response {
+	return c.send(c.newRequest(http.MethodDelete, "/shares", nil))
+}
+
 func (c client) getHealth() response {
 	return c.send(c.newRequest(http.MethodGet, "/healthz", nil))
 }

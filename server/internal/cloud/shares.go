@@ -68,6 +68,20 @@ func (s *Service) RevokeShare(ctx context.Context, accountID database.AccountID,
 	return nil
 }
 
+// RevokeAllShares deletes every share of the account.
+func (s *Service) RevokeAllShares(ctx context.Context, accountID database.AccountID) error {
+	var fileNames []string
+	err := s.DB.WithAccountLock(ctx, accountID, func(ctx context.Context, tx *database.AccountTx) (err error) {
+		fileNames, err = tx.DeleteAllShares(ctx)
+		return err
+	})
+	if err != nil {
+		return err
+	}
+	s.removeFiles(ctx, fileNames...)
+	return nil
+}
+
 func generateShareCode() string {
 	var randomBytes [8]byte
 	rand.Read(randomBytes[:])

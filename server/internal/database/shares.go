@@ -49,3 +49,16 @@ func (t *AccountTx) DeleteShare(ctx context.Context, codeHash []byte, now time.T
 	}
 	return fileName, nil
 }
+
+// DeleteAllShares deletes the account's shares and returns the names of their files.
+func (t *AccountTx) DeleteAllShares(ctx context.Context) ([]string, error) {
+	var fileNames []string
+	err := t.tx.SelectContext(ctx, &fileNames, `SELECT file_name FROM shares WHERE account_id = ?`, t.accountID)
+	if err != nil {
+		return nil, wrapError("list shares of account", err)
+	}
+	if _, err := t.tx.ExecContext(ctx, `DELETE FROM shares WHERE account_id = ?`, t.accountID); err != nil {
+		return nil, wrapError("delete shares of account", err)
+	}
+	return fileNames, nil
+}

@@ -37,3 +37,13 @@ func (h *handlers) DeleteShare(
 	}
 	return openapi.DeleteShare204Response{}, nil
 }
+
+func (h *handlers) DeleteAllShares(
+	ctx context.Context, _ openapi.DeleteAllSharesRequestObject,
+) (openapi.DeleteAllSharesResponseObject, error) {
+	ctx, caller := unwrapContext(ctx)
+	if err := h.service.RevokeAllShares(ctx, caller.accountID); err != nil {
+		return nil, err
+	}
+	return openapi.DeleteAllShares204Response{}, nil
+}
