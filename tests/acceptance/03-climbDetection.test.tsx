@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { startLiveRecording } from "@tests/features/recording/liveApp";
+import { startLiveRecording } from "@tests/support/liveApp";
 
 test.each([
   { onsetName: "from Start", restS: 0 },

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { startLiveRecording, stopLiveRecording } from "@tests/features/recording/liveApp";
+import { startLiveRecording, stopLiveRecording } from "@tests/support/liveApp";
 
 describe.each([
   { units: "metric", distance: "34.6 m" },

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { SCREEN_MODES, startLiveRecording } from "@tests/features/recording/liveApp";
-import { filterSpokenTexts } from "@tests/features/recording/tracePlayer";
+import { SCREEN_MODES, startLiveRecording } from "@tests/support/liveApp";
+import { filterSpokenTexts } from "@tests/support/tracePlayer";
 
 function countWarningTones(services) {
   return services.audioOutput.playedTones.filter((toneName) => toneName === "warning").length;

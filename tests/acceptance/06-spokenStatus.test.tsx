@@ -1,9 +1,5 @@
-import {
-  runWithScreenOff,
-  SCREEN_MODES,
-  startLiveRecording,
-} from "@tests/features/recording/liveApp";
-import { filterSpokenTexts } from "@tests/features/recording/tracePlayer";
+import { runWithScreenOff, SCREEN_MODES, startLiveRecording } from "@tests/support/liveApp";
+import { filterSpokenTexts } from "@tests/support/tracePlayer";
 import { flushPromises } from "@tests/support/playback";
 
 const settings = { voiceIntervalMin: 1, voiceItems: ["elapsedTime"], triggersEnabled: true };

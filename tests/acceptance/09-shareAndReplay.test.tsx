@@ -9,7 +9,7 @@ import { createClimbRecord } from "@dev/scenarios/createClimbRecord";
 import { generateScenario } from "@dev/scenarios/generateScenario";
 import { buildFixtureRecord } from "@tests/features/climbPackage/packageFixture";
 import { openClimbDetail } from "@tests/features/climbs/support";
-import { startLiveRecording, stopLiveRecording } from "@tests/features/recording/liveApp";
+import { startLiveRecording, stopLiveRecording } from "@tests/support/liveApp";
 import { chooseFile, exportFile, openImportScreen } from "@tests/features/sharing/sharingActions";
 import { pressButton, renderApp } from "@tests/support/renderApp";
 import { createTestServices } from "@tests/support/testServices";

@@ -2,11 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { findUnfinishedClimb } from "@/features/climbs/repositories/climbRepository";
 import { listSamples } from "@/features/climbs/repositories/sampleRepository";
-import {
-  killAndRelaunchApp,
-  SCREEN_MODES,
-  startLiveRecording,
-} from "@tests/features/recording/liveApp";
+import { killAndRelaunchApp, SCREEN_MODES, startLiveRecording } from "@tests/support/liveApp";
 import { pressButton } from "@tests/support/renderApp";
 
 describe.each(SCREEN_MODES)("a kill after 189 s of recording $modeName", ({ isScreenOff }) => {

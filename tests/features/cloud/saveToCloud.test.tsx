@@ -2,7 +2,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { encodeGzippedPackage } from "@/features/climbPackage/encodePackage";
 import { openClimbDetail } from "@tests/features/climbs/support";
-import { setAppState } from "@tests/features/recording/liveApp";
+import { setAppState } from "@tests/support/appState";
 import { flushUpdates, pressButton, pressControl } from "@tests/support/renderApp";
 import { createTestServices } from "@tests/support/testServices";
 

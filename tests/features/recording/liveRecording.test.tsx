@@ -4,7 +4,7 @@ import { fillField, openTab, pressButton } from "@tests/support/renderApp";
 import { failDatabaseWrites } from "@tests/support/testDatabase";
 import { createTestServices } from "@tests/support/testServices";
 
-import { killAndRelaunchApp, startLiveRecording, stopLiveRecording } from "./liveApp";
+import { killAndRelaunchApp, startLiveRecording, stopLiveRecording } from "@tests/support/liveApp";
 
 const HOUR_MS = 3_600_000;
 const POSITION = { lat: 46.5, lon: 11.8, accuracyM: 8 };

@@ -5,8 +5,9 @@ import { App } from "@/App";
 import { pressButton } from "@tests/support/renderApp";
 import { createTestServices } from "@tests/support/testServices";
 
-import { setAppState, startLiveRecording } from "./liveApp";
-import { createTracePlayer } from "./tracePlayer";
+import { setAppState } from "@tests/support/appState";
+import { startLiveRecording } from "@tests/support/liveApp";
+import { createTracePlayer } from "@tests/support/tracePlayer";
 
 /** A text has a new `style` array after each render of its component. */
 function mapTextStyles() {

@@ -3,7 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { fillField, openTab, pressButton, pressControl, renderApp } from "@tests/support/renderApp";
 import { createTestServices } from "@tests/support/testServices";
 
-import { renderLive, setAppState, stopLiveRecording } from "./liveApp";
+import { setAppState } from "@tests/support/appState";
+import { renderLive, stopLiveRecording } from "@tests/support/liveApp";
 
 test("the setup says when it will warn and speak", async () => {
   await renderApp();

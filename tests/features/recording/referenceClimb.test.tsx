@@ -4,7 +4,7 @@ import { buildScenario } from "@dev/scenarios/buildTrace";
 import { createClimbRecord } from "@dev/scenarios/createClimbRecord";
 import { openTab, pressButton } from "@tests/support/renderApp";
 
-import { killAndRelaunchApp, renderLive } from "./liveApp";
+import { killAndRelaunchApp, renderLive } from "@tests/support/liveApp";
 
 const referenceRecord = createClimbRecord(
   buildScenario(

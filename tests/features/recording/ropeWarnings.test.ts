@@ -2,7 +2,7 @@ import { generateScenario } from "@dev/scenarios/generateScenario";
 import { playReadings } from "@tests/support/playback";
 
 import { recordSteps } from "./testRecorder";
-import { filterSpokenTexts } from "./tracePlayer";
+import { filterSpokenTexts } from "@tests/support/tracePlayer";
 
 function listWarnings({ services }) {
   return filterSpokenTexts(services, /half rope|rope left|End of rope/i);

@@ -10,7 +10,7 @@ import { flushPromises } from "@tests/support/playback";
 import { openTestDatabase } from "@tests/support/testDatabase";
 import { createTestServices } from "@tests/support/testServices";
 
-import { createTracePlayer } from "./tracePlayer";
+import { createTracePlayer } from "@tests/support/tracePlayer";
 
 /** Runs the recording controller on fakes and real SQLite, without React. */
 export async function launchRecorder({ services = createTestServices(), settings = {} } = {}) {

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { setAppState } from "@tests/features/recording/liveApp";
+import { setAppState } from "@tests/support/appState";
 import { openTab, pressButton, pressControl, renderApp } from "@tests/support/renderApp";
 import { createTestServices } from "@tests/support/testServices";
 

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
 import { DEFAULT_SCENARIO_SETUP } from "@dev/scenarios/buildTrace";
-import { playReadings } from "@tests/support/playback";
-import { pressButton, renderApp } from "@tests/support/renderApp";
 
+import { setAppState } from "./appState";
+import { playReadings } from "./playback";
+import { pressButton, renderApp } from "./renderApp";
 import { createTracePlayer } from "./tracePlayer";
 
 /** A locked Android phone has the app in the background and fires no JavaScript timer. */
@@ -12,15 +12,6 @@ export const SCREEN_MODES = [
   { modeName: "with the screen on", isScreenOff: false },
   { modeName: "with the screen off and every timer frozen", isScreenOff: true },
 ];
-
-export async function setAppState(state) {
-  AppState.currentState = state;
-  await act(() => {
-    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
-      if (eventName === "change") listener(state);
-    }
-  });
-}
 
 export async function runWithScreenOff(operation) {
   await setAppState("background");

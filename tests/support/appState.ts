@@ -1,0 +1,11 @@
+import { act } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+export async function setAppState(state) {
+  AppState.currentState = state;
+  await act(() => {
+    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+      if (eventName === "change") listener(state);
+    }
+  });
+}
