@@ -1,7 +1,7 @@
 import { DarkTheme, NavigationContainer, type Theme } from "@react-navigation/native";
-import { PortalHost } from "@rn-primitives/portal";
 import type { ReactNode } from "react";
 
+import { OverlayHost } from "@/components/ui/Overlay";
 import { colors } from "@/lib/theme";
 
 import { StackNavigator } from "./StackNavigator";
@@ -14,8 +14,9 @@ const NAVIGATION_THEME: Theme = {
 export function NavigationRoot(): ReactNode {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
-      <StackNavigator />
-      <PortalHost />
+      <OverlayHost>
+        <StackNavigator />
+      </OverlayHost>
     </NavigationContainer>
   );
 }

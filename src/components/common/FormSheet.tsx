@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from "react";
-import { Keyboard } from "react-native";
 
 import { Sheet, type SheetProps } from "@/components/ui/Sheet";
 
@@ -13,14 +12,9 @@ interface FormSheetProps extends SheetProps {
 export function FormSheet({ isDirty, onClose, ...sheetProps }: FormSheetProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function requestConfirmation(): void {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   return (
     <>
-      <Sheet {...sheetProps} onClose={isDirty ? requestConfirmation : onClose} />
+      <Sheet {...sheetProps} onClose={isDirty ? () => setIsConfirming(true) : onClose} />
       {isConfirming && (
         <UnsavedChangesDialog onDiscard={onClose} onCancel={() => setIsConfirming(false)} />
       )}

@@ -1,9 +1,9 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
-import type { ReactNode } from "react";
+import { useId, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 
 import { Button } from "./Button";
-import { ScreenFocusGate } from "./ScreenFocusGate";
+import { Overlay } from "./Overlay";
 import { Text } from "./Text";
 
 interface ConfirmationDialogProps {
@@ -31,11 +31,13 @@ export function ConfirmationDialog({
   onCancel,
   children,
 }: ConfirmationDialogProps): ReactNode {
+  // The portal host has no keys, so an overlay would inherit the state of the one that it replaces.
+  const portalKey = useId();
   return (
-    <ScreenFocusGate>
+    <Overlay>
       <AlertDialog.Root open onOpenChange={onCancel} className="absolute">
         <AlertDialog.Portal>
-          <View className="absolute inset-0 bg-background/80">
+          <View key={portalKey} className="absolute inset-0 bg-background/80">
             <ScrollView
               contentContainerClassName="grow justify-center p-5"
               keyboardShouldPersistTaps="handled"
@@ -70,6 +72,6 @@ export function ConfirmationDialog({
           </View>
         </AlertDialog.Portal>
       </AlertDialog.Root>
-    </ScreenFocusGate>
+    </Overlay>
   );
 }

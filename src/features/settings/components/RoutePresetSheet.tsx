@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 import { z } from "zod";
 
 import { FormNumberField, FormTextField } from "@/components/common/FormFields";
@@ -51,15 +51,15 @@ export function RoutePresetSheet({ preset, onClose }: RoutePresetSheetProps): Re
     save.mutate({ ...preset, ...values }, { onSuccess: onClose }),
   );
 
-  function requestDeletion(): void {
-    Keyboard.dismiss();
-    setIsConfirmingDeletion(true);
-  }
-
   const footer = (
     <View className="flex-row gap-2.5">
       {id !== undefined && (
-        <Button label="Delete" variant="destructive" className="flex-1" onPress={requestDeletion} />
+        <Button
+          label="Delete"
+          variant="destructive"
+          className="flex-1"
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
       )}
       <Button
         label="Save"
