@@ -19,10 +19,13 @@ const config: Config = {
   presets: [require("nativewind/preset") as Config],
   theme: {
     colors: { ...colors, transparent: "transparent" },
-    fontFamily: fontFamilies,
     fontSize: fontSizes,
-    letterSpacing: { tighter: "-2px", tight: "-0.5px", wide: "1px" },
-    extend: { borderRadius: { panel: `${geometry.radius}px` } },
+    extend: {
+      borderRadius: { panel: `${geometry.radius}px` },
+      // On a phone the preset extends these two, which would override values set outside `extend`.
+      fontFamily: fontFamilies,
+      letterSpacing: { tighter: "-2px", tight: "-0.5px", wide: "1px" },
+    },
   },
 };
 
