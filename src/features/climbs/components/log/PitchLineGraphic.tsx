@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 
+import { useLayoutSize } from "@/features/chart/hooks/useLayoutSize";
 import { colors } from "@/lib/theme";
 
 import type { PitchLine } from "../../pitchDiagram";
@@ -22,16 +23,18 @@ interface PitchLineGraphicProps {
 
 /** Draws a pitch over the full height of its row, from the belay below to the belay at its top. */
 export function PitchLineGraphic({ line, isDashed }: PitchLineGraphicProps): ReactNode {
+  // On Android, a line that ends at a percentage keeps its length when the row is resized.
+  const [size, handleLayout] = useLayoutSize();
   const topX = getBelayX(line.indexInRoute + 1);
   return (
     <View aria-hidden className="w-10">
-      <View className="grow">
+      <View className="grow" onLayout={handleLayout}>
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
           <Line
             x1={topX}
             y1={BELAY_Y}
             x2={getBelayX(line.indexInRoute)}
-            y2="100%"
+            y2={size?.height ?? BELAY_Y}
             stroke={colors.climb}
             strokeWidth={3}
             strokeLinecap="round"
