@@ -7,7 +7,7 @@ import {
 } from "@/features/climbs/repositories/climbRepository";
 import { findClimbOverview } from "@/features/climbs/repositories/overviewRepository";
 import type { ClimbOverview } from "@/features/climbs/types";
-import type { ClimbRecord } from "@/features/tracking/types";
+import type { Climb, ClimbRecord } from "@/features/tracking/types";
 
 /** Only `inserted` and `replaced` change the database. */
 export type ImportOutcome =
@@ -46,4 +46,16 @@ async function determineOutcome(
 function addsOmittedData({ climb, samples }: ClimbRecord, stored: ClimbOverview): boolean {
   const addsBodyWeight = stored.climb.bodyKg === null && climb.bodyKg !== null;
   return addsBodyWeight || (!stored.summary.hasTrack && samples.some(({ lat }) => lat !== null));
+}
+
+/** Edits increment the revision and the segment ids, so a file's values could overflow: both restart. */
+export function createOwnCopy(
+  { climb, segments, samples }: ClimbRecord,
+  ownFields: Pick<Climb, "id" | "bodyKg">,
+): ClimbRecord {
+  return {
+    climb: { ...climb, ...ownFields, revision: 1, sharedFrom: false },
+    segments: segments.map((segment, index) => ({ ...segment, id: index + 1 })),
+    samples,
+  };
 }

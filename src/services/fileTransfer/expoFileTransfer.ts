@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import type { FileTransfer } from "./fileTransfer";
 
@@ -31,7 +32,8 @@ export const expoFileTransfer: FileTransfer = {
   readFile: (uri) => new File(uri).bytes(),
 
   releaseFile(uri) {
-    if (!IOS_INBOX_PATTERN.test(uri)) return;
+    // On Android another app chooses `uri`, so it could name one of this app's own files.
+    if (Platform.OS !== "ios" || !IOS_INBOX_PATTERN.test(uri)) return;
     const file = new File(uri);
     if (file.exists) file.delete();
   },

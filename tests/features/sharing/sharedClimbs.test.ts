@@ -1,7 +1,10 @@
 import { openDatabase } from "@/db/database";
+import { decodePackage } from "@/features/climbPackage/decodePackage";
+import { encodePackage } from "@/features/climbPackage/encodePackage";
 import { findClimbRecord, insertClimb } from "@/features/climbs/repositories/climbRepository";
 import { listClimbOverviews } from "@/features/climbs/repositories/overviewRepository";
-import { storeSharedClimb } from "@/features/sharing/sharedClimbs";
+import { splitSegment } from "@/features/editing/edits/segmentEdits";
+import { createOwnCopy, storeSharedClimb } from "@/features/sharing/sharedClimbs";
 import { createNodeDatabaseDriver } from "@dev/fakes/nodeDatabaseDriver";
 import { openTestDatabase } from "@tests/support/testDatabase";
 
@@ -96,4 +99,13 @@ test("a kill during an import leaves no partial climb", async () => {
 test("a kill during a replacement keeps the older revision whole", async () => {
   const database = await killDuringImport([SHARED_RECORD], buildFixtureRecord({ revision: 3 }));
   expect(await findStoredRecord(database)).toEqual(SHARED_RECORD);
+});
+
+test("a copy of a climb with the highest segment id is still a valid package after a split", async () => {
+  const segments = [{ ...SHARED_RECORD.segments[1], id: 2_147_483_647 }];
+  const copy = createOwnCopy({ ...SHARED_RECORD, segments }, SHARED_RECORD.climb);
+
+  const bytes = await encodePackage(splitSegment(copy, 20_000));
+
+  expect((await decodePackage(bytes)).segments.map(({ id }) => id)).toEqual([1, 2]);
 });

@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { addEventListener, clearInitialURL, getLinkingURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
 
 import { expoFileTransfer } from "@/services/fileTransfer/expoFileTransfer";
 
@@ -80,6 +81,14 @@ test("releasing a file deletes the copy in the iOS inbox", async () => {
 test("releasing a file never deletes the user's own", async () => {
   const file = await createFile("file:///storage/emulated/0/Documents/Inbox/a.json", "{}");
   expoFileTransfer.releaseFile(file.uri);
+  expect(file.exists).toBe(true);
+});
+
+test("releasing a file deletes nothing on Android", async () => {
+  const file = await createFile(`${IOS_DOCUMENTS_URI}/Inbox/a.json`, "{}");
+  const platformOverride = jest.replaceProperty(Platform, "OS", "android");
+  expoFileTransfer.releaseFile(file.uri);
+  platformOverride.restore();
   expect(file.exists).toBe(true);
 });
 

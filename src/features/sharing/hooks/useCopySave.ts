@@ -8,6 +8,8 @@ import type { ClimbRecord } from "@/features/tracking/types";
 import { useProgressMutation, type ProgressMutation } from "@/lib/useProgressMutation";
 import { useServices } from "@/services/ServicesContext";
 
+import { createOwnCopy } from "../sharedClimbs";
+
 /** Stores a partner's climb again as the user's own, with their body weight. Returns the new id. */
 export function useCopySave(): ProgressMutation<string, ClimbRecord> {
   const database = useDatabase();
@@ -16,12 +18,11 @@ export function useCopySave(): ProgressMutation<string, ClimbRecord> {
   const { bodyKg } = useSettings();
   return useProgressMutation(
     async (record: ClimbRecord, onProgress) => {
-      const id = randomSource.createUuid();
-      const climb = { ...record.climb, id, bodyKg, revision: 1, sharedFrom: false };
+      const copy = createOwnCopy(record, { id: randomSource.createUuid(), bodyKg });
       await database.runTransaction((transaction) =>
-        insertClimbRecord(transaction, { ...record, climb }, onProgress),
+        insertClimbRecord(transaction, copy, onProgress),
       );
-      return id;
+      return copy.climb.id;
     },
     { onSuccess: () => queryClient.invalidateQueries({ queryKey: climbQueryKeys.overviews }) },
   );
