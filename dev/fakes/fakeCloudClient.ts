@@ -43,6 +43,7 @@ export function createFakeCloudClient(server: FakeCloudServer): FakeCloudClient 
     createShare: simulateNetwork(server.createShare),
     downloadShare: simulateNetwork(server.downloadShare),
     deleteShare: simulateNetwork(server.deleteShare),
+    deleteAllShares: simulateNetwork(server.deleteAllShares),
   };
   return client;
 }

@@ -114,5 +114,11 @@ export function createFakeCloudServer(
       if (getShare(code).key !== key) throw new CloudError("notFound");
       shares.delete(code);
     },
+    deleteAllShares(key) {
+      if (!accounts.has(key)) throw new CloudError("unauthorized");
+      for (const [code, share] of shares) {
+        if (share.key === key) shares.delete(code);
+      }
+    },
   };
 }

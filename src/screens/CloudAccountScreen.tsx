@@ -7,16 +7,21 @@ import { Screen } from "@/components/common/Screen";
 import { StackHeader } from "@/components/common/StackHeader";
 import { Button } from "@/components/ui/Button";
 import { CLOUD_FAILURES } from "@/features/cloud/cloudMessages";
+import { selectSyncCounts } from "@/features/cloud/cloudState";
 import { AccountCodePanel } from "@/features/cloud/components/account/AccountCodePanel";
 import { CloudOnlyClimbs } from "@/features/cloud/components/account/CloudOnlyClimbs";
 import { EnterCodeSheet } from "@/features/cloud/components/account/EnterCodeSheet";
+import { SaveAllButton } from "@/features/cloud/components/account/SaveAllButton";
+import { StopAllSharesRow } from "@/features/cloud/components/account/StopAllSharesRow";
 import { SyncSummary } from "@/features/cloud/components/account/SyncSummary";
+import { KeepCodeSheet } from "@/features/cloud/components/KeepCodeSheet";
 import { useCloudState } from "@/features/cloud/hooks/useCloud";
 import { useServices } from "@/services/ServicesContext";
 
 export function CloudAccountScreen(): ReactNode {
   const { cloudClient } = useServices();
   const accountKey = useCloudState(({ account }) => account?.key);
+  const hasSyncedClimb = useCloudState((state) => selectSyncCounts(state).syncedCount > 0);
   const [isEnteringCode, setIsEnteringCode] = useState(false);
 
   function renderContent(): ReactNode {
@@ -32,6 +37,7 @@ export function CloudAccountScreen(): ReactNode {
           message="You get one when you first save a climb to the cloud. Coming from another phone? Enter its code to bring your climbs here."
         >
           <Button label="Enter a code" onPress={() => setIsEnteringCode(true)} />
+          <SaveAllButton />
         </EmptyState>
       );
     }
@@ -48,6 +54,9 @@ export function CloudAccountScreen(): ReactNode {
             onPress={() => setIsEnteringCode(true)}
           />
         </RowGroup>
+        <RowGroup title="Sharing">
+          <StopAllSharesRow />
+        </RowGroup>
       </>
     );
   }
@@ -56,6 +65,7 @@ export function CloudAccountScreen(): ReactNode {
     <Screen header={<StackHeader title="Cloud account" />}>
       {renderContent()}
       {isEnteringCode && <EnterCodeSheet onClose={() => setIsEnteringCode(false)} />}
+      {!isEnteringCode && hasSyncedClimb && <KeepCodeSheet />}
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Panel } from "@/components/ui/Panel";
 import { ShareCodeForm } from "@/features/sharing/components/ShareCodeForm";
 import { useClimbImport } from "@/features/sharing/hooks/useClimbImport";
 import type { StackScreenProps } from "@/navigation/types";
+import { useServices } from "@/services/ServicesContext";
 
 export function ImportScreen({ navigation, route }: StackScreenProps<"Import">): ReactNode {
   const { importClimb, pickFile, progressFraction, failure } = useClimbImport(
@@ -18,6 +19,7 @@ export function ImportScreen({ navigation, route }: StackScreenProps<"Import">):
       else navigation.replace("ClimbDetail", { climbId });
     },
   );
+  const { cloudClient } = useServices();
   const isImporting = progressFraction !== null;
 
   const source = route.params;
@@ -51,6 +53,17 @@ export function ImportScreen({ navigation, route }: StackScreenProps<"Import">):
           onPress={pickFile}
         />
       </RowGroup>
+      {cloudClient && (
+        <RowGroup title="From your old phone">
+          <ButtonRow
+            icon="key"
+            label="Restore from the cloud"
+            description="With your account code"
+            disabled={isImporting}
+            onPress={() => navigation.replace("CloudAccount")}
+          />
+        </RowGroup>
+      )}
     </Screen>
   );
 }

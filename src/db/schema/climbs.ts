@@ -85,6 +85,10 @@ export const segmentsTable = sqliteTable(
   (table) => [primaryKey({ columns: [table.climbId, table.id] })],
 );
 
+/**
+ * The migration adds `WITHOUT ROWID`, which Drizzle can't declare. Otherwise SQLite would store
+ * each primary key twice.
+ */
 export const samplesTable = sqliteTable(
   "samples",
   {

@@ -17,8 +17,8 @@ export const syncStatesTable = sqliteTable("sync_states", {
     .primaryKey()
     .references(() => climbsTable.id, { onDelete: "cascade" }),
   syncedEtag: text(),
-  syncedLocalRevision: integer(),
-  syncedCloudRevision: integer(),
+  syncedRevision: integer(),
+  versionHashes: text({ mode: "json" }).$type<string[]>().notNull(),
   unconfirmedEtags: text({ mode: "json" }).$type<string[]>().notNull(),
 });
 

@@ -1,7 +1,6 @@
-import type { ClimbRecord } from "@/features/tracking/types";
-
 import { decompressBytes } from "./gzip";
 import { assertSizeLimit, MAX_JSON_BYTES, PackageError } from "./packageError";
+import type { ClimbPackage } from "./packageSchema";
 import { processInSlices, scaleProgress, type ProgressListener } from "./slices";
 import { validatePackage } from "./validatePackage";
 
@@ -14,7 +13,7 @@ const TEXT_SLICE_BYTES = 32 * 1024;
 export async function decodePackage(
   bytes: Uint8Array,
   onProgress?: ProgressListener,
-): Promise<ClimbRecord> {
+): Promise<ClimbPackage> {
   assertSizeLimit(bytes.length, MAX_JSON_BYTES);
   if (bytes.length === 0) throw new PackageError("empty");
   const text = await decodeText(bytes, scaleProgress(onProgress, 0, 0.1));
@@ -24,7 +23,7 @@ export async function decodePackage(
 export async function decodeGzippedPackage(
   gzipBytes: Uint8Array,
   onProgress?: ProgressListener,
-): Promise<ClimbRecord> {
+): Promise<ClimbPackage> {
   const bytes = await decompressBytes(gzipBytes, scaleProgress(onProgress, 0, 0.4));
   return decodePackage(bytes, scaleProgress(onProgress, 0.4, 1));
 }

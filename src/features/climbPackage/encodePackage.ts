@@ -1,5 +1,3 @@
-import type { ClimbRecord } from "@/features/tracking/types";
-
 import { compressBytes } from "./gzip";
 import { assertSizeLimit, MAX_JSON_BYTES } from "./packageError";
 import {
@@ -9,6 +7,7 @@ import {
   pitchAnnotationSchema,
   sampleSchema,
   segmentSchema,
+  type ClimbPackage,
 } from "./packageSchema";
 import { processInSlices, scaleProgress, type ProgressListener } from "./slices";
 
@@ -26,21 +25,23 @@ const SAMPLE_KEYS = Object.keys(sampleSchema.shape);
  * `PackageError` if the result exceeds the size limit.
  */
 export async function encodePackage(
-  record: ClimbRecord,
+  record: ClimbPackage,
   onProgress?: ProgressListener,
 ): Promise<Uint8Array<ArrayBuffer>> {
+  const { versionHashes } = record;
+  const header = JSON.stringify({ formatVersion: FORMAT_VERSION, versionHashes }).slice(1, -1);
   const climb = JSON.stringify(record.climb, CLIMB_KEYS);
   const segments = await stringifyRows(record.segments, SEGMENT_KEYS);
   const samples = await stringifyRows(record.samples, SAMPLE_KEYS, onProgress);
   const bytes = new TextEncoder().encode(
-    `{"formatVersion":${FORMAT_VERSION},"climb":${climb},"segments":${segments},"samples":${samples}}`,
+    `{${header},"climb":${climb},"segments":${segments},"samples":${samples}}`,
   );
   assertSizeLimit(bytes.length, MAX_JSON_BYTES);
   return bytes;
 }
 
 export async function encodeGzippedPackage(
-  record: ClimbRecord,
+  record: ClimbPackage,
   onProgress?: ProgressListener,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const bytes = await encodePackage(record, scaleProgress(onProgress, 0, 0.1));

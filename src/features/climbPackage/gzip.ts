@@ -31,7 +31,7 @@ export async function compressBytes(
 export async function decompressBytes(
   gzipBytes: Uint8Array,
   onProgress?: ProgressListener,
-): Promise<Uint8Array> {
+): Promise<Uint8Array<ArrayBuffer>> {
   assertSizeLimit(gzipBytes.length, MAX_GZIP_BYTES);
   const chunks: Uint8Array[] = [];
   let outputSizeBytes = 0;

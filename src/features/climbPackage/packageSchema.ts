@@ -7,9 +7,15 @@ import {
   RAPPEL_RIGGINGS,
   ROUTE_TYPES,
   SEGMENT_TYPES,
+  type ClimbRecord,
 } from "@/features/tracking/types";
 
 export const FORMAT_VERSION = 1;
+
+export interface ClimbPackage extends ClimbRecord {
+  /** Only in a cloud save. Identifies the versions that this one supersedes, and last this one. */
+  versionHashes?: string[];
+}
 
 /** `t` includes pauses, and a recording can stay paused for any time. This is 100 years. */
 const MAX_TIME_MS = 100 * 365 * 24 * 60 * 60 * 1000;
@@ -18,6 +24,8 @@ const MAX_LIST_LENGTH = 50_000;
 const MAX_ANNOTATION_COUNT = 1000;
 
 const timeSchema = z.number().min(0).max(MAX_TIME_MS);
+/** A trim can start at a segment's bound, and the trimmed sample times must be integers. */
+const roundedTimeSchema = timeSchema.overwrite(Math.round);
 const heightSchema = z.number().min(-50_000).max(50_000);
 const pressureSchema = z.number().min(250).max(1100);
 const slopeSchema = z.number().min(0).max(90);
@@ -87,8 +95,8 @@ export const segmentSchema = z
   .object({
     id: z.int32().min(0),
     type: z.enum(SEGMENT_TYPES),
-    startT: timeSchema,
-    endT: timeSchema,
+    startT: roundedTimeSchema,
+    endT: roundedTimeSchema,
     startHeightM: heightSchema,
     endHeightM: heightSchema,
     slopeDeg: slopeSchema.nullable(),
@@ -121,4 +129,5 @@ export const envelopeSchema = z.object({
   climb: climbSchema,
   segments: boundedArraySchema,
   samples: arraySchema,
+  versionHashes: boundedArraySchema.pipe(z.array(shortTextSchema)).optional(),
 });

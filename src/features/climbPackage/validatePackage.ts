@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { ClimbRecord, Sample, Segment } from "@/features/tracking/types";
+import type { Sample, Segment } from "@/features/tracking/types";
 
 import { PackageError } from "./packageError";
 import {
@@ -10,6 +10,7 @@ import {
   headerSchema,
   sampleSchema,
   segmentSchema,
+  type ClimbPackage,
 } from "./packageSchema";
 import { processInSlices, type ProgressListener } from "./slices";
 
@@ -19,7 +20,7 @@ const ROWS_PER_SLICE = 250;
 export async function validatePackage(
   document: unknown,
   onProgress: ProgressListener,
-): Promise<ClimbRecord> {
+): Promise<ClimbPackage> {
   const { data: header } = headerSchema.safeParse(document);
   if (!header) throw new PackageError("notAPackage");
   const formatVersion = parseValue(formatVersionSchema, header.formatVersion, ["formatVersion"]);
@@ -30,7 +31,8 @@ export async function validatePackage(
   assertSegmentSequence(segments);
   const samples = await parseRows(sampleSchema, envelope.samples, "samples", onProgress);
   assertSampleOrder(samples);
-  return { climb: { ...envelope.climb, cloudId: null, cloudSyncedAt: null }, segments, samples };
+  const climb = { ...envelope.climb, cloudId: null, cloudSyncedAt: null };
+  return { ...envelope, climb, segments, samples };
 }
 
 function parseValue<Value>(schema: z.ZodType<Value>, input: unknown, path: PropertyKey[]): Value {

@@ -10,15 +10,15 @@ import { acknowledgeAccount, findOrCreateAccount } from "./repositories/accountR
 import { deleteNotice } from "./repositories/noticeRepository";
 import { requireCloudClient } from "./requireCloudClient";
 import { createRestoreScheduler, type RestoreScheduler } from "./restoreScheduler";
-import { createShare, revokeShare } from "./shares";
+import { createShare, revokeAllShares, revokeShare } from "./shares";
 import { startSyncingClimb, stopSyncingClimb } from "./sync/syncQueue";
 import { createSyncScheduler, type SyncScheduler } from "./syncScheduler";
 import type { CloudDependencies, StoredShare, SyncNotice } from "./types";
 
 export interface CloudController extends RestoreScheduler, Pick<SyncScheduler, "syncClimbs"> {
   store: StoreApi<CloudState>;
-  /** Queues the upload and starts a sync, without waiting for it. */
-  saveClimb: (climbId: string) => Promise<void>;
+  /** Queues the uploads and starts a sync, without waiting for it. */
+  saveClimbs: (climbIds: readonly string[]) => Promise<void>;
   /** Queues the deletion of the cloud copy and starts a sync. The climb stays on the phone. */
   removeCloudCopy: (climbId: string) => Promise<void>;
   /** Rejects, and changes nothing, unless the server knows `key`. */
@@ -27,6 +27,7 @@ export interface CloudController extends RestoreScheduler, Pick<SyncScheduler, "
   acknowledgeAccount: () => Promise<void>;
   createShare: (climbId: string, gzipBytes: Uint8Array) => Promise<void>;
   revokeShare: (share: StoredShare) => Promise<void>;
+  revokeAllShares: () => Promise<void>;
   dismissNotice: (notice: SyncNotice) => Promise<void>;
 }
 
@@ -47,10 +48,10 @@ export function createCloudController(dependencies: CloudDependencies): CloudCon
     ...createRestoreScheduler(dependencies, store, mutex),
     store,
     syncClimbs,
-    saveClimb: (climbId) =>
+    saveClimbs: (climbIds) =>
       queueChange(async (transaction) => {
         await findOrCreateAccount(transaction, randomSource);
-        await startSyncingClimb(transaction, climbId);
+        for (const climbId of climbIds) await startSyncingClimb(transaction, climbId);
       }),
     removeCloudCopy: (climbId) =>
       queueChange((transaction) => stopSyncingClimb(transaction, climbId, "cloud")),
@@ -64,6 +65,7 @@ export function createCloudController(dependencies: CloudDependencies): CloudCon
     createShare: (climbId, gzipBytes) =>
       createShare(dependencies, climbId, gzipBytes).then(() => store.reloadState()),
     revokeShare: (share) => revokeShare(dependencies, share).then(() => store.reloadState()),
+    revokeAllShares: () => revokeAllShares(dependencies).finally(() => store.reloadState()),
     dismissNotice: (notice) =>
       database
         .runTransaction((transaction) => deleteNotice(transaction, notice))

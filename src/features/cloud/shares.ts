@@ -2,8 +2,8 @@ import { findClimb } from "@/features/climbs/repositories/climbRepository";
 import { hasCloudErrorCode } from "@/services/cloud/cloudError";
 
 import { openSession } from "./cloudSession";
-import { findOrCreateAccount } from "./repositories/accountRepository";
-import { deleteShare, insertShare } from "./repositories/shareRepository";
+import { findAccount, findOrCreateAccount } from "./repositories/accountRepository";
+import { deleteShare, insertShare, listShares } from "./repositories/shareRepository";
 import { requireCloudClient } from "./requireCloudClient";
 import type { CloudDependencies, StoredShare } from "./types";
 
@@ -40,4 +40,16 @@ export async function revokeShare(
     if (!hasCloudErrorCode(error, "notFound", "unauthorized")) throw error;
   }
   await database.runTransaction((transaction) => deleteShare(transaction, code));
+}
+
+/** Revokes the account's shares, other phones' included, and this phone's under earlier keys. */
+export async function revokeAllShares(dependencies: CloudDependencies): Promise<void> {
+  const { database } = dependencies;
+  const account = await database.runTransaction(findAccount);
+  if (account === null) return;
+  const { cloudClient, key } = await openSession(dependencies, account);
+  await cloudClient.deleteAllShares(key);
+  for (const share of await database.runTransaction(listShares)) {
+    await revokeShare(dependencies, share);
+  }
 }

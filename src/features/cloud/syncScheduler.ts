@@ -23,7 +23,7 @@ export function createSyncScheduler(
 
   async function runQueuedSync(): Promise<void> {
     queuedSync = null;
-    const outcome = await syncAccount(dependencies).then(
+    const outcome = await syncAccount(dependencies, store.reloadState).then(
       (result) => ({ ...result, syncError: null }),
       (syncError: unknown) => ({ ...EMPTY_SYNC_RESULT, syncError }),
     );

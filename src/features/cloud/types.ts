@@ -31,16 +31,18 @@ export interface CloudAccount {
 /** The last version that the phone and the cloud both had. */
 export interface SyncedVersion {
   syncedEtag: string;
-  syncedLocalRevision: number;
-  syncedCloudRevision: number;
+  /** The revision on this phone. */
+  syncedRevision: number;
+  versionHashes: string[];
 }
 
 /** The `synced` fields are null until the first sync. */
 export interface SyncState {
   climbId: string;
   syncedEtag: string | null;
-  syncedCloudRevision: number | null;
   syncedAt: string | null;
+  /** Those of the last package that this phone downloaded or tried to upload. */
+  versionHashes: string[];
   /** ETags of the uploads since the last sync. The server may have stored any of them. */
   unconfirmedEtags: string[];
   /** True if the climb was edited since the last sync, or has never been synced. */

@@ -29,4 +29,5 @@ export interface CloudClient {
   createShare: (key: string, gzipBytes: Uint8Array) => Promise<Share>;
   downloadShare: (code: string) => Promise<Uint8Array>;
   deleteShare: (key: string, code: string) => Promise<void>;
+  deleteAllShares: (key: string) => Promise<void>;
 }

@@ -101,5 +101,10 @@ export function createHttpCloudClient(
         createApi(key).DELETE("/shares/{code}", { params: { path: { code } }, signal }),
       );
     },
+    async deleteAllShares(key) {
+      await sendRequest(emptyResponseSchema, (signal) =>
+        createApi(key).DELETE("/shares", { signal }),
+      );
+    },
   };
 }

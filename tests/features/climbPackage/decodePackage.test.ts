@@ -39,12 +39,24 @@ test.each([
     transformObjects((value) => Object.fromEntries(Object.entries(value).reverse())),
   ],
   ["unknown fields", transformObjects((value) => ({ ...value, editedBy: "Sam" }))],
+  ["a fractional segment time", buildFixtureText("segments[1].startT", 10_000.4)],
   ["a cloud id", buildFixtureText("climb.cloudId", "7b0c5e1a-3f42-4d8b-9a67-2c1e8f5d4b90")],
   ["an uppercase id", buildFixtureText("climb.id", "7B0C5E1A-3F42-4D8B-9A67-2C1E8F5D4B90")],
   ["a space in the start time", buildFixtureText("climb.createdAt", "2026-06-13 06:30:00Z")],
   ["a local start time", buildFixtureText("climb.createdAt", "2026-06-13T08:30:00+02:00")],
 ])("a file with %s decodes like the original", async (_name, text) => {
   expect(await decodeText(text)).toEqual(buildFixtureRecord());
+});
+
+test.each([
+  ["climb.routeType", ["single", "multi", "sport", "alpine"]],
+  ["climb.rappelRigging", ["doubled", "fullLength"]],
+  ["climb.pitchAnnotations[0].role", ["led", "followed", null]],
+])("%s accepts each value of version 1", async (path, values) => {
+  for (const value of values) {
+    const text = buildFixtureText(path, value);
+    expect((await decodeText(text)).climb).toMatchObject(JSON.parse(text).climb);
+  }
 });
 
 test("a character that spans two slices stays whole", async () => {

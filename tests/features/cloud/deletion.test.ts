@@ -137,7 +137,7 @@ test("saving again cancels a pending removal", async () => {
 
 test("saving again during the removal's request uploads the climb anew", async () => {
   const phone = await createSyncedPhone([buildRecord({ note: "kept" })]);
-  interceptResponse(phone, "deleteClimb", () => phone.saveClimb(CLIMB_ID));
+  interceptResponse(phone, "deleteClimb", () => phone.saveClimbs([CLIMB_ID]));
 
   await phone.removeCloudCopy(CLIMB_ID);
   await phone.syncClimbs();

@@ -6,6 +6,7 @@ import {
   createPhone,
   createPhonePair,
   interceptResponse,
+  joinAccount,
   listCloudNotes,
 } from "./testPhone";
 
@@ -72,4 +73,22 @@ test("a share that another phone's deletion revoked is forgotten", async () => {
   await pair.phone.syncClimbs();
 
   expect(pair.phone.getState().shares).toEqual([]);
+});
+
+test("revoking all shares includes another phone's share of a local-only climb", async () => {
+  const share = await shareClimb(phone);
+  const newPhone = await joinAccount(phone);
+
+  await newPhone.revokeAllShares();
+
+  await expect(downloadShare(share)).rejects.toMatchObject({ code: "notFound" });
+});
+
+test("revoking all shares includes a share of the previous key", async () => {
+  const share = await shareClimb(phone);
+  await phone.startNewAccount();
+
+  await phone.revokeAllShares();
+
+  await expect(downloadShare(share)).rejects.toMatchObject({ code: "notFound" });
 });

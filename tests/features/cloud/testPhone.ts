@@ -59,7 +59,7 @@ export async function createPhone({
     loadRecord: (climbId = CLIMB_ID) =>
       database.runTransaction((transaction) => findClimbRecord(transaction, climbId)),
     async saveAndSync(climbId = CLIMB_ID) {
-      await controller.saveClimb(climbId);
+      await controller.saveClimbs([climbId]);
       await waitUntilIdle(controller.store);
     },
     editClimb: (changes, climbId = CLIMB_ID) =>

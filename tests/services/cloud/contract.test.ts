@@ -165,6 +165,16 @@ describe.each([
       await expect(deletion).rejects.toMatchObject({ code: "notFound" });
     });
 
+    test("is revoked with all of its account's shares", async () => {
+      await client.deleteAllShares(key);
+      await expect(client.downloadShare(share.code)).rejects.toMatchObject({ code: "notFound" });
+    });
+
+    test("outlives the revocation of all of another account's shares", async () => {
+      await client.deleteAllShares(otherKey);
+      expect(await client.downloadShare(share.code)).toEqual(await buildPackage());
+    });
+
     test("is revoked when its climb is deleted", async () => {
       await client.deleteClimb(key, CLIMB_ID, await uploadClimb());
       await expect(client.downloadShare(share.code)).rejects.toMatchObject({ code: "notFound" });

@@ -9,23 +9,27 @@ import { Text } from "@/components/ui/Text";
 import { formatAccountKey } from "../accountKey";
 import { AccountCode } from "./AccountCode";
 import { useClipboardCopy } from "../hooks/useClipboardCopy";
-import { useCloudController } from "../hooks/useCloud";
+import { useCloudController, useCloudState } from "../hooks/useCloud";
 
-export function KeepCodeSheet({ accountKey }: { accountKey: string }): ReactNode {
+/** Renders nothing once the user has seen it. */
+export function KeepCodeSheet(): ReactNode {
   const copyText = useClipboardCopy();
+  const account = useCloudState((state) => state.account);
   const acknowledgement = useMutation({ mutationFn: useCloudController().acknowledgeAccount });
+
+  // The sheet closes even if the write fails. It then opens again on the next visit.
+  if (account === null || account.isAcknowledged || !acknowledgement.isIdle) return null;
+  const accountKey = account.key;
 
   function copyCode(): void {
     copyText(formatAccountKey(accountKey), "Account code copied");
     acknowledgement.mutate();
   }
 
-  // The sheet closes even if the write fails. It then opens again on the next visit.
-  if (!acknowledgement.isIdle) return null;
   return (
     <Sheet
       title="Keep your account code"
-      description="Your climb is in the cloud. If you lose or replace this phone, only this code gets it back."
+      description="If you lose or replace this phone, only this code gets your cloud climbs back."
       onClose={() => acknowledgement.mutate()}
       footer={<Button label="Copy code" icon="copy" onPress={copyCode} />}
     >

@@ -9,20 +9,19 @@ import { CLOUD_FAILURES } from "../cloudMessages";
 import { CloudCopySheet } from "./CloudCopySheet";
 import { KeepCodeSheet } from "./KeepCodeSheet";
 import { SYNC_STATUS_STYLES } from "./syncStatusStyles";
-import { useCloudController, useCloudState, useSyncStatus } from "../hooks/useCloud";
+import { useCloudController, useSyncStatus } from "../hooks/useCloud";
 
 /** Saves a local climb to the cloud. After that it shows the status and opens its details. */
 export function SaveToCloudButton({ climbId }: { climbId: string }): ReactNode {
   const { cloudClient } = useServices();
-  const save = useMutation({ mutationFn: useCloudController().saveClimb });
+  const save = useMutation({ mutationFn: useCloudController().saveClimbs });
   const status = useSyncStatus(climbId);
-  const account = useCloudState((state) => state.account);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handlePress(): void {
     const { title, message } = CLOUD_FAILURES.notConfigured;
     if (cloudClient === null) toast.info(title, { description: message });
-    else if (status === "localOnly") save.mutate(climbId);
+    else if (status === "localOnly") save.mutate([climbId]);
     else setIsSheetOpen(true);
   }
 
@@ -34,9 +33,7 @@ export function SaveToCloudButton({ climbId }: { climbId: string }): ReactNode {
         onPress={handlePress}
       />
       {isSheetOpen && <CloudCopySheet climbId={climbId} onClose={() => setIsSheetOpen(false)} />}
-      {!isSheetOpen && status === "synced" && account?.isAcknowledged === false && (
-        <KeepCodeSheet accountKey={account.key} />
-      )}
+      {!isSheetOpen && status === "synced" && <KeepCodeSheet />}
     </>
   );
 }

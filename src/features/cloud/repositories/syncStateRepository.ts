@@ -12,17 +12,16 @@ function matchClimb(climbId: string): SQL {
 }
 
 function selectSyncStates(transaction: Transaction, condition?: SQL): Promise<SyncState[]> {
-  const { climbId, syncedEtag, syncedLocalRevision, syncedCloudRevision, unconfirmedEtags } =
-    syncStatesTable;
+  const { climbId, syncedEtag, syncedRevision, versionHashes, unconfirmedEtags } = syncStatesTable;
   return transaction
     .select({
       climbId,
       syncedEtag,
-      syncedCloudRevision,
+      versionHashes,
       syncedAt: climbsTable.cloudSyncedAt,
       unconfirmedEtags,
       // Derived from the revision, so the transaction that saves an edit also queues its upload.
-      isUploadPending: sql`${syncedLocalRevision} is not ${climbsTable.revision}`.mapWith(Boolean),
+      isUploadPending: sql`${syncedRevision} is not ${climbsTable.revision}`.mapWith(Boolean),
     })
     .from(syncStatesTable)
     .innerJoin(climbsTable, eq(climbsTable.id, climbId))
@@ -66,20 +65,24 @@ export async function insertSyncState(
 ): Promise<void> {
   await transaction
     .insert(syncStatesTable)
-    .values({ climbId, unconfirmedEtags })
+    .values({ climbId, unconfirmedEtags, versionHashes: [] })
     .onConflictDoNothing();
 }
 
 /** Returns false if the climb no longer has a sync state. */
-export async function addUnconfirmedEtag(
+export async function recordUploadAttempt(
   transaction: Transaction,
   climbId: string,
   etag: string,
+  versionHashes: string[],
 ): Promise<boolean> {
   const state = await findSyncState(transaction, climbId);
   if (state === null) return false;
   const unconfirmedEtags = [...new Set([...state.unconfirmedEtags, etag])];
-  await transaction.update(syncStatesTable).set({ unconfirmedEtags }).where(matchClimb(climbId));
+  await transaction
+    .update(syncStatesTable)
+    .set({ unconfirmedEtags, versionHashes })
+    .where(matchClimb(climbId));
   return true;
 }
 

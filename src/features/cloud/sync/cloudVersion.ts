@@ -1,6 +1,8 @@
 import type { Transaction } from "@/db/database";
-import { decodeGzippedPackage } from "@/features/climbPackage/decodePackage";
-import type { ProgressListener } from "@/features/climbPackage/slices";
+import { decodePackage } from "@/features/climbPackage/decodePackage";
+import { decompressBytes } from "@/features/climbPackage/gzip";
+import { PackageError } from "@/features/climbPackage/packageError";
+import { scaleProgress, type ProgressListener } from "@/features/climbPackage/slices";
 import {
   deleteClimb,
   findClimb,
@@ -16,6 +18,7 @@ import { startSyncingClimb } from "./syncQueue";
 export interface CloudVersion {
   record: ClimbRecord;
   etag: string;
+  versionHashes: string[];
   downloadEpochMs: number;
 }
 
@@ -25,23 +28,23 @@ export async function downloadCloudVersion(
   onProgress?: ProgressListener,
 ): Promise<CloudVersion> {
   const { gzipBytes, etag } = await cloudClient.downloadClimb(key, climbId);
-  const record = await decodeGzippedPackage(gzipBytes, onProgress);
+  const jsonBytes = await decompressBytes(gzipBytes, scaleProgress(onProgress, 0, 0.4));
+  // fflate doesn't verify the gzip checksum, and a corrupt package can still be valid JSON.
+  if ((await cloudClient.calculateEtag(jsonBytes)) !== etag) throw new PackageError("invalidGzip");
+  const decoded = await decodePackage(jsonBytes, scaleProgress(onProgress, 0.4, 1));
+  const { versionHashes = [], ...record } = decoded;
   const climb = { ...record.climb, id: climbId, sharedFrom: false };
-  return { record: { ...record, climb }, etag, downloadEpochMs: clock.getEpochMs() };
+  return { record: { ...record, climb }, etag, versionHashes, downloadEpochMs: clock.getEpochMs() };
 }
 
-/** Records that the stored climb, at `localRevision`, has the content of `version`. */
+/** Records that the stored climb, at `syncedRevision`, has the content of the cloud version. */
 export function markVersionSynced(
   transaction: Transaction,
-  { record: { climb }, etag, downloadEpochMs }: CloudVersion,
-  localRevision: number,
+  { record, etag, versionHashes, downloadEpochMs }: CloudVersion,
+  syncedRevision: number,
 ): Promise<void> {
-  return markSynced(
-    transaction,
-    climb.id,
-    { syncedEtag: etag, syncedLocalRevision: localRevision, syncedCloudRevision: climb.revision },
-    downloadEpochMs,
-  );
+  const syncedVersion = { syncedEtag: etag, syncedRevision, versionHashes };
+  return markSynced(transaction, record.climb.id, syncedVersion, downloadEpochMs);
 }
 
 /** Inserts `version`, replacing the stored climb with its id. */

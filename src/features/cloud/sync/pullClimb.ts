@@ -1,5 +1,4 @@
 import type { Transaction } from "@/db/database";
-import { encodePackage } from "@/features/climbPackage/encodePackage";
 import { findClimb } from "@/features/climbs/repositories/climbRepository";
 import { listSegments } from "@/features/climbs/repositories/segmentRepository";
 import { MAX_NAME_LENGTH } from "@/features/tracking/limits";
@@ -16,6 +15,7 @@ import {
   type CloudVersion,
 } from "./cloudVersion";
 import { startSyncingClimb } from "./syncQueue";
+import { calculateVersionHash } from "./versionHashes";
 
 const COPY_NAME_SUFFIX = " (second version)";
 
@@ -43,9 +43,10 @@ export async function pullClimb(session: CloudSession, climbId: string): Promise
   if (copyName !== null) session.onConflict(copyName);
 }
 
-/** A cloud revision that didn't increase is no successor: the server may have restored a backup. */
-function canFastForward(state: SyncState, { record }: CloudVersion): boolean {
-  return !state.isUploadPending && record.climb.revision > (state.syncedCloudRevision ?? Infinity);
+/** A higher revision proves no descent: the server may have restored a backup in between. */
+function canFastForward(state: SyncState, version: CloudVersion): boolean {
+  const syncedHash = state.versionHashes.at(-1);
+  return !state.isUploadPending && version.versionHashes.some((hash) => hash === syncedHash);
 }
 
 /** Returns the stored climb's revision if it differs from `cloudRecord` in nothing else. */
@@ -60,14 +61,8 @@ async function findEqualRevision(
   }));
   if (climb === null) return null;
 
-  // No edit changes the samples.
-  const [storedHash, cloudHash] = await Promise.all(
-    [{ climb, segments }, cloudRecord].map((record) =>
-      encodePackage({ ...record, climb: { ...record.climb, revision: 0 }, samples: [] }).then(
-        cloudClient.calculateEtag,
-      ),
-    ),
-  );
+  const storedHash = await calculateVersionHash(cloudClient, { climb, segments });
+  const cloudHash = await calculateVersionHash(cloudClient, cloudRecord);
   return storedHash === cloudHash ? climb.revision : null;
 }
 

@@ -14,16 +14,19 @@ const MAX_PASS_COUNT = 3;
 export const EMPTY_SYNC_RESULT: SyncResult = { cloudClimbs: [], itemErrors: new Map() };
 
 /** Sends no request while the phone has no account. */
-export async function syncAccount(dependencies: CloudDependencies): Promise<SyncResult> {
+export async function syncAccount(
+  dependencies: CloudDependencies,
+  onUploadSettled: () => Promise<void>,
+): Promise<SyncResult> {
   const { database } = dependencies;
   const account = await database.runTransaction(findAccount);
   if (account === null) return EMPTY_SYNC_RESULT;
   const session = await openSession(dependencies, account);
 
-  let result = await runSyncPass(session);
+  let result = await runSyncPass(session, onUploadSettled);
   for (let passCount = 1; passCount < MAX_PASS_COUNT; passCount++) {
     if (!(await database.runTransaction((transaction) => hasNewWork(transaction, result)))) break;
-    result = await runSyncPass(session);
+    result = await runSyncPass(session, onUploadSettled);
   }
   return result;
 }

@@ -30,7 +30,10 @@ export function isSessionError(error: unknown): boolean {
 }
 
 /** Lists the account's climbs, then sends each pending change and pulls each changed climb. */
-export async function runSyncPass(session: CloudSession): Promise<SyncResult> {
+export async function runSyncPass(
+  session: CloudSession,
+  onUploadSettled: () => Promise<void>,
+): Promise<SyncResult> {
   const { clock, cloudClient, database, key } = session;
   const listing = await cloudClient.listClimbs(key);
   const cloudClimbs = new Map(listing.map((climb) => [climb.cloudId, climb]));
@@ -59,6 +62,7 @@ export async function runSyncPass(session: CloudSession): Promise<SyncResult> {
     await syncClimb(session, state, cloudClimbs.get(state.climbId)).catch((error) =>
       recordError(state.climbId, error),
     );
+    if (state.isUploadPending) await onUploadSettled();
   }
   return { cloudClimbs: [...cloudClimbs.values()], itemErrors };
 }
@@ -101,10 +105,10 @@ async function syncClimb(
   const { climbId } = state;
   if (!cloudClimb) {
     const wasDeletedInCloud = state.syncedEtag !== null;
-    return wasDeletedInCloud ? unlinkClimb(session, climbId) : uploadClimb(session, climbId, null);
+    return wasDeletedInCloud ? unlinkClimb(session, climbId) : uploadClimb(session, state, null);
   }
   if (!listKnownEtags(state).includes(cloudClimb.etag)) return pullClimb(session, climbId);
-  if (state.isUploadPending) return uploadClimb(session, climbId, cloudClimb.etag);
+  if (state.isUploadPending) return uploadClimb(session, state, cloudClimb.etag);
 }
 
 /** The server revokes the shares of a climb that it deletes, so they are removed here too. */

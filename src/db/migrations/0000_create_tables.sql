@@ -37,7 +37,7 @@ CREATE TABLE `samples` (
 	`gps_acc_m` real,
 	PRIMARY KEY(`climb_id`, `t`),
 	FOREIGN KEY (`climb_id`) REFERENCES `climbs`(`id`) ON UPDATE no action ON DELETE cascade
-);
+) WITHOUT ROWID;
 --> statement-breakpoint
 CREATE TABLE `segments` (
 	`climb_id` text NOT NULL,
@@ -86,8 +86,8 @@ CREATE TABLE `sync_notices` (
 CREATE TABLE `sync_states` (
 	`climb_id` text PRIMARY KEY NOT NULL,
 	`synced_etag` text,
-	`synced_local_revision` integer,
-	`synced_cloud_revision` integer,
+	`synced_revision` integer,
+	`version_hashes` text NOT NULL,
 	`unconfirmed_etags` text NOT NULL,
 	FOREIGN KEY (`climb_id`) REFERENCES `climbs`(`id`) ON UPDATE no action ON DELETE cascade
 );
