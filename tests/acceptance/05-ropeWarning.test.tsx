@@ -29,7 +29,7 @@ describe.each(SCREEN_MODES)("a 60 m rope with a 5 m margin, $modeName", ({ isScr
     const { services } = await climbTo(25.5);
 
     expect(countWarningTones(services)).toBe(1);
-    expect(filterSpokenTexts(services, /half rope/)).toEqual(["5 metres to half rope"]);
+    expect(filterSpokenTexts(services, /half rope/)).toEqual(["4 metres to half rope"]);
     expect(screen.getByRole("alert", { name: "4 m to half rope" })).toBeOnTheScreen();
   });
 

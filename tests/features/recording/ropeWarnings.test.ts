@@ -17,7 +17,7 @@ test("a warning comes with a haptic, even with the spoken status off", async () 
     { settings: { voiceIntervalMin: 0 } },
   );
 
-  expect(recorder.services.audioOutput.spokenTexts).toEqual(["Recording", "5 metres to half rope"]);
+  expect(recorder.services.audioOutput.spokenTexts).toEqual(["Recording", "4 metres to half rope"]);
   expect(recorder.services.haptics.playedPatterns).toEqual(["confirmation", "warning"]);
 });
 
@@ -51,7 +51,7 @@ test("a mute silences the warnings of the current pitch only", async () => {
     [100, 27],
   ]);
 
-  expect(listWarnings(recorder)).toEqual(["5 metres to half rope"]);
+  expect(listWarnings(recorder)).toEqual(["4 metres to half rope"]);
 });
 
 test("a rope shortened in mid-recording warns earlier", async () => {
@@ -60,7 +60,7 @@ test("a rope shortened in mid-recording warns earlier", async () => {
   await recorder.runCommand("adjustSetup", { ropeLengthM: 40 });
   await recorder.playSteps([[100, 17]]);
 
-  expect(listWarnings(recorder)).toEqual(["5 metres to half rope"]);
+  expect(listWarnings(recorder)).toEqual(["4 metres to half rope"]);
 });
 
 test("a margin widened in mid-recording warns earlier", async () => {
@@ -69,7 +69,7 @@ test("a margin widened in mid-recording warns earlier", async () => {
   await recorder.changeSettings({ ropeWarnMarginM: 10 });
   await recorder.playSteps([[100, 22]]);
 
-  expect(listWarnings(recorder)).toEqual(["10 metres to half rope"]);
+  expect(listWarnings(recorder)).toEqual(["9 metres to half rope"]);
 });
 
 test("a change to full-length rigging removes the warning at half of the rope", async () => {

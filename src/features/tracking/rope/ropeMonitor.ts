@@ -5,19 +5,17 @@ import { getGaugedRun } from "../detection/runState";
 import type { RopeGauge, TrackerConfig, TrackingEvent } from "../trackerTypes";
 import { findCaution, isWithinReach, updateOrigins } from "./caution";
 import { type GaugeState, readGauge } from "./ropeGauge";
+import { isOffRope } from "./usableRopeLength";
 import {
   findDueWarning,
   getStopDurationMs,
   hasRetreated,
   isStopped,
   recordWarning,
-  removeEntryOvershoot,
   type WarningHistory,
 } from "./warningSchedule";
 
 const MIN_ALERT_INTERVAL_MS = 15_000;
-/** Rope out beyond the rope length by this distance turns the gauge off. */
-const GAUGE_OFF_EXCESS_M = 10;
 const GAUGE_RESET_STOP_MS = 60_000;
 
 interface RopeState extends GaugeState {
@@ -80,8 +78,7 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
       if (!caution) continue;
       origins = origins.filter((other) => other !== origin);
       lastCautionT = t;
-      const { remainingM } = removeEntryOvershoot(caution, getConfig());
-      return { type: "ropeCaution", remainingM };
+      return { type: "ropeCaution", remainingM: caution.remainingM };
     }
     return null;
   }
@@ -101,7 +98,7 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
     }
 
     const gauge = readGauge(detection, state, getConfig());
-    state.isOff = gauge.ropeOutM > getConfig().ropeLengthM + GAUGE_OFF_EXCESS_M;
+    state.isOff = isOffRope(gauge.ropeOutM, getConfig().ropeLengthM);
     if (state.isOff) return { type: "ropeGaugeOff" };
     if (state.warnings && hasRetreated(gauge, state.warnings)) state.warnings = null;
     const isWarnedRappel = run.direction === -1 && (state.warnings ?? gauge.warning) !== null;

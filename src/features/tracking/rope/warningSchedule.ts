@@ -3,6 +3,7 @@ import { getGaugedRun } from "../detection/runState";
 import { MAX_WEATHER_RATE_MPS } from "../detection/thresholds";
 import { calculateRouteDistance } from "../routeDistance";
 import type { RopeGauge, RopeLimit, RopeSetup, RopeWarning } from "../trackerTypes";
+import { isOffRope } from "./usableRopeLength";
 
 /** The first warning of a zone and its one repeat need no progress. */
 const UNCONDITIONAL_WARNING_COUNT = 2;
@@ -13,8 +14,6 @@ const MIN_RESET_RETREAT_M = 4;
 const QUIET_STOP_MS = 20_000;
 /** During a stop, noise can move the gauge this far into a zone. */
 const STOP_HYSTERESIS_M = 0.6;
-/** The first sample in a zone lies up to this far past its start, at speeds up to 1 m/s. */
-const MAX_ENTRY_OVERSHOOT_M = 1;
 
 /** The warnings given so far for one limit of one run. */
 export interface WarningHistory {
@@ -34,26 +33,18 @@ export function findDueWarning(
   if (!warning || !zone) return null;
 
   if (history?.limit === zone.limit) {
+    if (isOffRope(ropeOutM, zone.endM)) return null;
     const isRepeatDue =
       history.count < UNCONDITIONAL_WARNING_COUNT ||
       ropeOutM >= history.lastRopeOutM + MIN_REPEAT_PROGRESS_M;
     return isRepeatDue && !isStopped(detection) && !hasPendingStop(detection) ? warning : null;
   }
-  if (!isStopped(detection)) return removeEntryOvershoot(warning, setup);
+  if (!isStopped(detection)) return warning;
 
   const hysteresisM = Math.min(STOP_HYSTERESIS_M, (zone.endM - zone.startM) / 2);
   const maxDriftM = (MAX_WEATHER_RATE_MPS * getStopDurationMs(detection)) / 1000;
   const toleranceM = Math.max(hysteresisM, calculateRouteDistance(maxDriftM, setup.slopeDeg));
   return ropeOutM >= zone.startM + toleranceM ? warning : null;
-}
-
-/** Restores the full margin, which rounding down would otherwise never state. */
-export function removeEntryOvershoot(
-  warning: RopeWarning,
-  { ropeWarnMarginM }: RopeSetup,
-): RopeWarning {
-  const overshootM = ropeWarnMarginM - warning.remainingM;
-  return overshootM < MAX_ENTRY_OVERSHOOT_M ? { ...warning, remainingM: ropeWarnMarginM } : warning;
 }
 
 export function recordWarning(

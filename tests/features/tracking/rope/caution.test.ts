@@ -10,7 +10,7 @@ import {
 test("a rappel after a long tangle gets one caution at the threshold of the earlier origin", () => {
   const driver = trackSteps([descendBy(16, 0.4), restFor(400), descendBy(20, 0.4), restFor(60)]);
 
-  expect(driver.getEvents("ropeCaution")).toMatchObject([{ second: 462, remainingM: 5 }]);
+  expect(driver.getEvents("ropeCaution")).toMatchObject([{ second: 462, remainingM: 4.8 }]);
 });
 
 test("an accidental mark in mid-rappel keeps the caution", () => {
