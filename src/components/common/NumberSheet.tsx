@@ -18,13 +18,14 @@ interface NumberSheetProps {
   /** The stored metric value. */
   value: number | null;
   submitLabel?: string;
-  onSubmit: (metricValue: number) => void;
+  /** A rejection keeps the sheet open with its text. The caller reports the error. */
+  onSubmit: (metricValue: number) => unknown;
   onClose: () => void;
   /** Shown below the field, for example shortcuts to common values. */
   children?: ReactNode;
 }
 
-/** Edits one number. A valid submission closes the sheet. */
+/** Edits one number. A successful submission closes the sheet. */
 export function NumberSheet({
   label,
   rule,
@@ -38,9 +39,9 @@ export function NumberSheet({
     resolver: zodResolver(z.object({ value: createNumberSchema(rule, value) })),
     defaultValues: { value: formatNumberInput(value, rule) },
   });
-  const submitForm = handleSubmit((output) => {
-    sheetProps.onClose();
-    onSubmit(output.value);
+  const submitForm = handleSubmit(async (output) => {
+    const [result] = await Promise.allSettled([onSubmit(output.value)]);
+    if (result.status === "fulfilled") sheetProps.onClose();
   });
 
   return (

@@ -25,6 +25,19 @@ describe("body weight", () => {
     expect(queryButton("Body weight, 72.5 kg")).toBeOnTheScreen();
   });
 
+  test("keeps the typed text after a failed save, for a retry", async () => {
+    const { services, loadStoredSettings } = await openSettings("Body weight");
+    const restoreWrites = failDatabaseWrites(services.databaseDriver);
+    await fillField("Weight", "81");
+    await pressButton("Save");
+    await screen.findByText("That change wasn't saved");
+
+    restoreWrites();
+    await pressButton("Save");
+
+    expect((await loadStoredSettings()).bodyKg).toBe(81);
+  });
+
   test("outside its range is refused with the range", async () => {
     const { loadStoredSettings } = await openSettings("Body weight");
 

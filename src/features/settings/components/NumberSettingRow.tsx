@@ -13,14 +13,14 @@ interface NumberSettingRowProps {
   description: string;
   rule: NumberRule;
   value: number;
-  onChange: (metricValue: number) => void;
+  onSave: (metricValue: number) => Promise<unknown>;
 }
 
 export function NumberSettingRow({
   label,
   icon,
   fieldLabel,
-  onChange,
+  onSave,
   ...sheetProps
 }: NumberSettingRowProps): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -38,7 +38,7 @@ export function NumberSettingRow({
           title={label}
           label={fieldLabel}
           submitLabel="Save"
-          onSubmit={onChange}
+          onSubmit={onSave}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -8,7 +8,8 @@ import { SPEED_UNITS } from "@/lib/units";
 import { findStylePreset, listRestOptions } from "../climbingStyle";
 import { NumberSettingRow } from "./NumberSettingRow";
 import { OptionSettingRow } from "./OptionSettingRow";
-import { useSettings, useSettingsUpdate } from "../hooks/useSettings";
+import { useSettings, useSettingsSave, useSettingsUpdate } from "../hooks/useSettings";
+import type { Settings } from "../types";
 
 const CLIMB_RATE_RANGE_MPS = { min: 0.01, max: 0.1 };
 
@@ -28,9 +29,14 @@ const EVERY_REST_OPTION = {
 export function ThresholdGroup(): ReactNode {
   const settings = useSettings();
   const updateSettings = useSettingsUpdate();
+  const saveSettings = useSettingsSave();
+
+  function addStylePreset(changes: Partial<DetectionSettings>): Partial<Settings> {
+    return { ...changes, stylePreset: findStylePreset({ ...settings, ...changes }) };
+  }
 
   function updateThresholds(changes: Partial<DetectionSettings>): void {
-    updateSettings({ ...changes, stylePreset: findStylePreset({ ...settings, ...changes }) });
+    updateSettings(addStylePreset(changes));
   }
 
   return (
@@ -44,7 +50,7 @@ export function ThresholdGroup(): ReactNode {
         description="Going up or down more slowly than this counts as resting."
         rule={{ ...CLIMB_RATE_RANGE_MPS, unit: SPEED_UNITS[settings.units] }}
         value={settings.climbRateMinMps}
-        onChange={(climbRateMinMps) => updateThresholds({ climbRateMinMps })}
+        onSave={(climbRateMinMps) => saveSettings(addStylePreset({ climbRateMinMps }))}
       />
       <NumberSettingRow
         label="Time to notice a rest"
@@ -52,7 +58,7 @@ export function ThresholdGroup(): ReactNode {
         description="Your speed is averaged over this time. Shorter reacts sooner, and longer ignores brief stops."
         rule={REST_WINDOW_RULE}
         value={settings.restWindowS}
-        onChange={(restWindowS) => updateThresholds({ restWindowS })}
+        onSave={(restWindowS) => saveSettings(addStylePreset({ restWindowS }))}
       />
       <OptionSettingRow<number | "everyRest">
         label="Rest that ends a pitch"

@@ -6,7 +6,7 @@ import { ButtonRow } from "@/components/common/Row";
 import { RowGroup } from "@/components/common/RowGroup";
 
 import { useRoutePresets } from "../hooks/useRoutePresets";
-import { useSettings, useSettingsUpdate } from "../hooks/useSettings";
+import { useSettings, useSettingsSave, useSettingsUpdate } from "../hooks/useSettings";
 import { STYLE_PRESET_LABELS } from "../labels";
 import { getNumberRules } from "../numberRules";
 import { NumberSettingRow } from "./NumberSettingRow";
@@ -15,6 +15,7 @@ export function TrackingSettingsGroup(): ReactNode {
   const navigation = useNavigation();
   const settings = useSettings();
   const updateSettings = useSettingsUpdate();
+  const saveSettings = useSettingsSave();
   const { data: routePresets } = useRoutePresets();
   const rules = getNumberRules(settings.units);
   return (
@@ -26,7 +27,7 @@ export function TrackingSettingsGroup(): ReactNode {
         description="How far before half rope, or the end of the rope, the warning sounds. Allow more on hot days and wandering routes."
         rule={rules.ropeWarnMarginM}
         value={settings.ropeWarnMarginM}
-        onChange={(ropeWarnMarginM) => updateSettings({ ropeWarnMarginM })}
+        onSave={(ropeWarnMarginM) => saveSettings({ ropeWarnMarginM })}
       />
       <ButtonRow
         label="Climbing style"
@@ -47,7 +48,7 @@ export function TrackingSettingsGroup(): ReactNode {
         description="Used to estimate calories. Finished climbs keep the weight they were recorded with."
         rule={rules.bodyKg}
         value={settings.bodyKg}
-        onChange={(bodyKg) => updateSettings({ bodyKg })}
+        onSave={(bodyKg) => saveSettings({ bodyKg })}
       />
       <SwitchRow
         label="Keep screen on"

@@ -1,4 +1,9 @@
-import { useMutation, useQueryClient, useSuspenseQuery } from "@tanstack/react-query";
+import {
+  useMutation,
+  useQueryClient,
+  useSuspenseQuery,
+  type UseMutationResult,
+} from "@tanstack/react-query";
 
 import { useDatabase } from "@/db/DatabaseContext";
 
@@ -15,12 +20,21 @@ export function useSettings(): Settings {
   }).data;
 }
 
-export function useSettingsUpdate(): (changes: Partial<Settings>) => void {
+function useSettingsMutation(): UseMutationResult<Settings, Error, Partial<Settings>> {
   const database = useDatabase();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (changes: Partial<Settings>) =>
       database.runTransaction((transaction) => updateSettings(transaction, changes)),
     onSuccess: (settings) => queryClient.setQueryData(settingsQueryKeys.settings, settings),
-  }).mutate;
+  });
+}
+
+export function useSettingsUpdate(): (changes: Partial<Settings>) => void {
+  return useSettingsMutation().mutate;
+}
+
+/** Like `useSettingsUpdate`, for a form that must stay open when the save rejects. */
+export function useSettingsSave(): (changes: Partial<Settings>) => Promise<Settings> {
+  return useSettingsMutation().mutateAsync;
 }

@@ -3,7 +3,7 @@ import { eq } from "drizzle-orm";
 import type { Transaction } from "@/db/database";
 import { routePresetsTable } from "@/db/schema/settings";
 
-import type { RoutePreset } from "../types";
+import type { RoutePreset, RoutePresetDraft } from "../types";
 
 export function listRoutePresets(transaction: Transaction): Promise<RoutePreset[]> {
   return transaction.select().from(routePresetsTable).orderBy(routePresetsTable.id);
@@ -12,7 +12,7 @@ export function listRoutePresets(transaction: Transaction): Promise<RoutePreset[
 /** Inserts `preset` where it has no `id`, and updates it otherwise. */
 export async function saveRoutePreset(
   transaction: Transaction,
-  preset: Omit<RoutePreset, "id"> & { id?: number },
+  preset: RoutePresetDraft,
 ): Promise<void> {
   await transaction
     .insert(routePresetsTable)
