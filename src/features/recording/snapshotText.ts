@@ -16,9 +16,15 @@ export function formatRecordingSummary(snapshot: RecordingSnapshot, units: UnitS
   return `${STATE_LABELS[getBadgeState(snapshot)]} · ${height}`;
 }
 
-/** Formats as `About 4 m of rope left`. Returns null outside a warning zone and while muted. */
-export function formatActiveWarning({ rope }: RecordingSnapshot, units: UnitSystem): string | null {
-  if (rope.warning === null || rope.isMuted) return null;
+/**
+ * Formats as `About 4 m of rope left`. Returns null outside a warning zone, while muted, and while
+ * no sample arrives, when the length would be stale.
+ */
+export function formatActiveWarning(
+  { figures, rope }: RecordingSnapshot,
+  units: UnitSystem,
+): string | null {
+  if (rope.warning === null || rope.isMuted || figures.state === "idle") return null;
   const { symbol } = LENGTH_UNITS[units];
   return describeRopeWarning(rope.warning, units, (displayValue) => `${displayValue} ${symbol}`);
 }

@@ -4,6 +4,9 @@ import { roundToDecimals } from "./rounding";
 
 export const PRESSURE_RANGE_HPA = { min: 250, max: 1100 } as const;
 
+/** Height change that ordinary weather causes. */
+export const TYPICAL_DRIFT_M_PER_HOUR = 4;
+
 /** Sea-level pressure of the standard atmosphere. */
 export const STANDARD_PRESSURE_HPA = 1013.25;
 

@@ -40,10 +40,12 @@ export interface StatusReport {
 /** Returns the item's sentences, without full stops. An unknown figure has none. */
 type ItemDescriber = (report: StatusReport, units: UnitSystem) => string[];
 
+/** Ends with a word, because "pitch 3" followed by "118 metres" would sound like one number. */
 function describeState({ climb, figures: { state, pitchNo, rappelNo } }: StatusReport): string {
   if (climb.status === "paused") return STATE_LABELS.paused;
-  if (pitchNo !== null) return `${state === "climb" ? "Climbing" : "Resting on"} pitch ${pitchNo}`;
-  if (rappelNo !== null) return `${state === "rappel" ? "On" : "Resting on"} rappel ${rappelNo}`;
+  if (pitchNo !== null) return `Pitch ${pitchNo}, ${state === "climb" ? "climbing" : "resting"}`;
+  if (rappelNo !== null)
+    return `Rappel ${rappelNo}, ${state === "rappel" ? "descending" : "resting"}`;
   return STATE_LABELS[state];
 }
 
@@ -78,9 +80,11 @@ function describeForecast({ forecast, climb }: StatusReport): string[] {
 const ITEM_DESCRIBERS: Record<VoiceItem, ItemDescriber> = {
   state: (report) => [describeState(report)],
   height: ({ figures }, units) => [describeHeight(figures.heightM, units)],
-  ropeOut: ({ rope }, units) => {
+  ropeOut: ({ climb, rope }, units) => {
     if (rope.isOff) return ["The rope gauge is off"];
-    return rope.kind ? [`${formatSpokenLength(rope.ropeOutM, units)} of rope out`] : [];
+    const isMeasuring = rope.kind !== null && climb.status !== "paused";
+    if (!isMeasuring || roundSpokenLength(rope.ropeOutM, units) === 0) return [];
+    return [`${formatSpokenLength(rope.ropeOutM, units)} of rope out`];
   },
   totalDistance: ({ figures: { ascentDistanceM, descentDistanceM } }, units) => [
     `${formatSpokenLength(ascentDistanceM, units)} climbed`,

@@ -28,7 +28,7 @@ test("Speak now speaks the chosen items", async () => {
   await pressButton("Speak now");
 
   expect(services.audioOutput.spokenTexts.at(-1)).toBe(
-    "Resting on pitch 1. 20 metres above start. 20 metres of rope out. 3 minutes elapsed.",
+    "Pitch 1, resting. 20 metres above start. 20 metres of rope out. 3 minutes elapsed.",
   );
 });
 
@@ -58,6 +58,32 @@ test("muting replaces the warning with the gauge and says how long it lasts", as
 
   expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
   expect(screen.getByText("Warnings muted until this pitch ends")).toBeOnTheScreen();
+});
+
+test("a warning is withdrawn when the sensor is lost, because its length is stale", async () => {
+  const { playDropout } = await climbFirstPitch(27);
+  const warning = screen.getByText(/to half rope/);
+
+  await playDropout(11);
+
+  expect(warning).not.toBeOnTheScreen();
+});
+
+test("a belay shows the length of the last pitch", async () => {
+  const { playSteps } = await climbFirstPitch(20);
+
+  await pressButton("Mark pitch");
+  await playSteps([[5, 0]]);
+
+  expect(screen.getByLabelText("Last pitch: 20 m")).toBeOnTheScreen();
+});
+
+test("at a rappel anchor, the gauge keeps the length of the doubled rope", async () => {
+  const { playSteps } = await climbFirstPitch(-18);
+
+  await playSteps([[200, 0]]);
+
+  expect(screen.getByLabelText("Rope out: 0.0 of 30 m")).toBeOnTheScreen();
 });
 
 test("the rope length can be changed while recording", async () => {

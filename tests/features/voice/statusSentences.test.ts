@@ -14,7 +14,7 @@ function composeItems(voiceItems, { units = "metric", climb, figures, rope, fore
 }
 
 test.each([
-  ["state", "metric", "Climbing pitch 3."],
+  ["state", "metric", "Pitch 3, climbing."],
   ["height", "metric", "118 metres above start."],
   ["height", "imperial", "387 feet above start."],
   ["ropeOut", "metric", "21 metres of rope out."],
@@ -41,9 +41,9 @@ test.each([
 });
 
 test.each([
-  [{ state: "rest" }, "Resting on pitch 3."],
-  [{ state: "rappel", pitchNo: null, rappelNo: 2 }, "On rappel 2."],
-  [{ state: "rest", pitchNo: null, rappelNo: 2 }, "Resting on rappel 2."],
+  [{ state: "rest" }, "Pitch 3, resting."],
+  [{ state: "rappel", pitchNo: null, rappelNo: 2 }, "Rappel 2, descending."],
+  [{ state: "rest", pitchNo: null, rappelNo: 2 }, "Rappel 2, resting."],
   [{ state: "rest", pitchNo: null }, "Resting."],
 ])("the state %o says %s", (figures, expected) => {
   expect(composeItems(["state"], { figures })).toBe(expected);
@@ -52,6 +52,16 @@ test.each([
 test("a paused recording says so, whichever items are chosen", () => {
   expect(composeItems(["height"], { climb: { status: "paused" } })).toBe(
     "Paused. 118 metres above start.",
+  );
+});
+
+test("a paused recording omits the rope out, which it no longer measures", () => {
+  expect(composeItems(["ropeOut"], { climb: { status: "paused" } })).toBe("Paused.");
+});
+
+test("rope out that rounds to zero is omitted", () => {
+  expect(composeItems(["state", "ropeOut"], { rope: { ropeOutM: 0.3 } })).toBe(
+    "Pitch 3, climbing.",
   );
 });
 
@@ -85,7 +95,7 @@ test("a finish after sunset is pointed out", () => {
 });
 
 test("items are spoken in a fixed order", () => {
-  expect(composeItems(["calories", "state"])).toBe("Climbing pitch 3. 501 calories.");
+  expect(composeItems(["calories", "state"])).toBe("Pitch 3, climbing. 501 calories.");
 });
 
 test("the state is spoken where every chosen item is unknown", () => {
@@ -95,5 +105,5 @@ test("the state is spoken where every chosen item is unknown", () => {
     forecast: { finishEpochMs: null, sunsetEpochMs: null, isAfterSunset: null },
   });
 
-  expect(text).toBe("Climbing pitch 3.");
+  expect(text).toBe("Pitch 3, climbing.");
 });

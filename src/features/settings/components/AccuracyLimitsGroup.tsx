@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { Row } from "@/components/common/Row";
 import { RowGroup } from "@/components/common/RowGroup";
+import { TYPICAL_DRIFT_M_PER_HOUR } from "@/features/tracking/pressure";
 import { formatLength } from "@/lib/formatNumber";
 import type { UnitSystem } from "@/lib/units";
 
@@ -17,7 +18,7 @@ export function AccuracyLimitsGroup({ units }: { units: UnitSystem }): ReactNode
       <Row
         icon="cloud"
         label="Weather"
-        description={`Height comes from air pressure. Weather shifts it by up to about ${formatLength(4, units)} an hour, and by ${formatLength(17, units)} or more in a front.`}
+        description={`Height comes from air pressure. Weather shifts it by up to about ${formatLength(TYPICAL_DRIFT_M_PER_HOUR, units)} an hour, and by ${formatLength(17, units)} or more in a front.`}
       />
       <Row
         icon="thermometer"

@@ -1,3 +1,4 @@
+import type { RunKind } from "../trackerTypes";
 import type { SegmentType } from "../types";
 import { estimateRemaining, type RemainingEstimates } from "./estimates";
 import type { FiguresContext } from "./figuresContext";
@@ -43,10 +44,9 @@ export interface ClimbFigures extends CumulativeFigures, RemainingEstimates {
   pitchNo: number | null;
   /** Null outside a rappel. */
   rappelNo: number | null;
-  /** Route distance of the open pitch. 0 outside a pitch. */
-  currentAscentDistanceM: number;
-  /** Route distance of the open rappel. 0 outside a rappel. */
-  currentDescentDistanceM: number;
+  /** Kind of the open pitch or rappel, or else of the last one. Null before the first. */
+  latestRunKind: RunKind | null;
+  latestRunDistanceM: number;
   /** Length in the reference plan of the open pitch, or of the next one during a rest. */
   referencePitchDistanceM: number | null;
   /** Elapsed time until the party is back down, belays and rigging included. */
@@ -68,8 +68,8 @@ export function calculateFigures(context: FiguresContext): ClimbFigures {
     heightM,
     pitchNo,
     rappelNo,
-    currentAscentDistanceM: pitchNo ? getLatestProgress(totals, "pitch").distanceM : 0,
-    currentDescentDistanceM: rappelNo ? getLatestProgress(totals, "rappel").distanceM : 0,
+    latestRunKind: totals.lastDirection,
+    latestRunDistanceM: getLatestProgress(totals, totals.lastDirection ?? "pitch").distanceM,
     referencePitchDistanceM: rappelNo ? null : (referencePitch?.distanceM ?? null),
     timeToFinishMs: estimateTimeToFinish(context, remaining),
   };

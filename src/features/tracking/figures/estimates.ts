@@ -2,15 +2,21 @@ import { getUsableRopeLength, isMultiPitchRoute } from "../rope/usableRopeLength
 import { roundToCentimetres } from "../rounding";
 import { calculateRouteDistance } from "../routeDistance";
 import type { FiguresContext } from "./figuresContext";
-import { sumReferenceField, type ReferencePlan } from "./referencePlan";
+import {
+  countPlannedPitchesLeft,
+  getReferenceRappels,
+  HEIGHT_TOLERANCE_M,
+  isCanyon,
+  isDescending,
+  isMostlyDescent,
+  isPlanMet,
+  isWalkingOff,
+} from "./planProgress";
+import { sumReferenceField } from "./referencePlan";
 import { getLatestProgress, getTotalProgress, isEntryOpen, type Totals } from "./totals";
 
 /** Before the first rappel, the descent is assumed to be this many times faster than the ascent. */
 const DEFAULT_RAPPEL_RATE_FACTOR = 2;
-/** A descent that follows this fraction of `plannedHeightM` starts from the top. */
-const TOP_HEIGHT_FRACTION = 0.9;
-/** A remaining height under this is barometric drift, not another pitch or rappel. */
-const HEIGHT_TOLERANCE_M = 4;
 
 /** What is left in one direction. Each field is null where it is unknown. */
 export interface RemainingEstimate {
@@ -18,7 +24,7 @@ export interface RemainingEstimate {
   timeMs: number | null;
   heightM: number | null;
   distanceM: number | null;
-  /** Pitches not yet begun, or rappels not yet finished. */
+  /** Pitches not yet begun, or rappels not yet finished. Null in a walk-off. */
   count: number | null;
 }
 
@@ -35,40 +41,29 @@ export function estimateRemaining(context: FiguresContext): RemainingEstimates {
   if (setup.plannedHeightM === null && setup.plannedPitches === null && referencePlan === null) {
     return { toTop: UNKNOWN, toBase: UNKNOWN };
   }
-  const toTop = isDescending(context) && isPlanMet(context) ? FINISHED : estimateAscent(context);
-  const ascentLeftM = isDescending(context) ? 0 : toTop.heightM;
+  const toTop = estimateAscent(context);
+  const ascentLeftM = estimateAscentBeforeDescent(context, toTop);
   if (ascentLeftM === null) return { toTop, toBase: UNKNOWN };
   return { toTop, toBase: estimateDescent(context, context.heightM + ascentLeftM) };
 }
 
-/**
- * Tells whether the final descent has begun. A short downward move, a rappel to the start of the
- * planned pitches and a lower-off between planned sport routes don't begin it.
- */
-export function isDescending(context: FiguresContext): boolean {
-  const { totals } = context;
-  if (totals.lastDirection !== "rappel") return false;
-  if (getTotalProgress(totals, "rappel").heightM < HEIGHT_TOLERANCE_M) return false;
-  if (totals.pitch.count === 0) return isPlanMet(context);
-  return isMultiPitchRoute(context.setup.routeType) || !countPlannedPitchesLeft(context);
-}
-
-function isPlanMet(context: FiguresContext): boolean {
-  const topHeightM = (context.setup.plannedHeightM ?? Infinity) * TOP_HEIGHT_FRACTION;
-  const ascentM = getTotalProgress(context.totals, "pitch").heightM;
-  return countPlannedPitchesLeft(context) === 0 || ascentM >= topHeightM;
-}
-
-function countPlannedPitchesLeft({ setup, referencePlan, totals }: FiguresContext): number | null {
-  const plannedCount = setup.plannedPitches ?? referencePlan?.pitches.length;
-  return plannedCount === undefined ? null : Math.max(0, plannedCount - totals.pitch.count);
+/** On a day of single pitches, the next descent is the lower-off of the current route. */
+function estimateAscentBeforeDescent(
+  context: FiguresContext,
+  toTop: RemainingEstimate,
+): number | null {
+  const { totals, setup } = context;
+  if (isMultiPitchRoute(setup.routeType)) return isDescending(context) ? 0 : toTop.heightM;
+  return totals.lastDirection === "rappel" ? 0 : estimateAscentHeight(context, 0);
 }
 
 function estimateAscent(context: FiguresContext): RemainingEstimate {
+  if (isCanyon(context)) return UNKNOWN;
+  if (isDescending(context) && isPlanMet(context)) return FINISHED;
   const plannedCount = countPlannedPitchesLeft(context);
   const heightLeftM = estimateAscentHeight(context, plannedCount);
   if (heightLeftM === null) return { ...UNKNOWN, count: plannedCount };
-  const heightM = Math.max(0, roundToCentimetres(heightLeftM));
+  const heightM = roundToCentimetres(heightLeftM);
   return {
     timeMs: calculateMovingTime(heightM, calculateVerticalRate(context.totals, "pitch")),
     heightM,
@@ -80,14 +75,26 @@ function estimateAscent(context: FiguresContext): RemainingEstimate {
 function estimateAscentHeight(context: FiguresContext, pitchesLeft: number | null): number | null {
   const { totals, setup, referencePlan } = context;
   if (referencePlan) {
-    const { pitches } = referencePlan;
-    const openPitchLeftM = calculateOpenPitchLeft(totals, pitches[totals.pitch.count - 1]?.heightM);
-    return openPitchLeftM + sumReferenceField(pitches.slice(totals.pitch.count), "heightM");
+    const { count } = totals.pitch;
+    const laterPitches = referencePlan.pitches.slice(count, count + (pitchesLeft ?? 0));
+    const openPitchLeftM = calculateOpenPitchLeft(
+      totals,
+      referencePlan.pitches[count - 1]?.heightM,
+    );
+    return openPitchLeftM + sumReferenceField(laterPitches, "heightM");
   }
-  if (setup.plannedHeightM !== null) return setup.plannedHeightM - context.heightM;
+  if (setup.plannedHeightM !== null) {
+    return Math.max(0, getRouteStartHeight(context) + setup.plannedHeightM - context.heightM);
+  }
   const meanHeightM = calculateMeanPitchHeight(totals);
   if (meanHeightM === null || pitchesLeft === null) return null;
   return calculateOpenPitchLeft(totals, meanHeightM) + pitchesLeft * meanHeightM;
+}
+
+/** A multi-pitch route starts at 0, or lower where the party has rappelled to its start. */
+function getRouteStartHeight({ totals, setup, heightM }: FiguresContext): number {
+  if (!isMultiPitchRoute(setup.routeType)) return totals.ascentStartHeightM;
+  return Math.min(0, totals.pitch.count === 0 ? heightM : totals.ascentStartHeightM);
 }
 
 function derivePitchesLeft(totals: Totals, heightLeftM: number): number | null {
@@ -113,8 +120,8 @@ function calculateOpenPitchLeft(totals: Totals, expectedHeightM = 0): number {
 }
 
 function estimateDescent(context: FiguresContext, topHeightM: number): RemainingEstimate {
-  const { totals, setup, referencePlan } = context;
-  const heightM = Math.max(0, roundToCentimetres(topHeightM - getBaseHeight(referencePlan)));
+  const { totals, setup } = context;
+  const heightM = Math.max(0, roundToCentimetres(topHeightM - getBaseHeight(context)));
   const distanceM = roundToCentimetres(calculateRouteDistance(heightM, setup.slopeDeg));
   const rateMps =
     calculateVerticalRate(totals, "rappel") ||
@@ -127,28 +134,26 @@ function estimateDescent(context: FiguresContext, topHeightM: number): Remaining
   };
 }
 
-/** The start, or the bottom of a reference climb that descends more than it climbs (a canyon). */
-function getBaseHeight(plan: ReferencePlan | null): number {
-  if (!plan) return 0;
-  const ascentM = sumReferenceField(plan.pitches, "heightM");
-  const descentM = sumReferenceField(plan.rappels, "heightM");
-  return descentM > 2 * ascentM ? ascentM - descentM : 0;
+/** The start of the recording, the bottom of a canyon, or the start of the current single pitch. */
+function getBaseHeight(context: FiguresContext): number {
+  const { totals, setup, referencePlan } = context;
+  if (isCanyon(context)) return -(setup.plannedHeightM ?? 0);
+  const ascentM = sumReferenceField(referencePlan?.pitches ?? [], "heightM");
+  const descentM = sumReferenceField(referencePlan?.rappels ?? [], "heightM");
+  if (isMostlyDescent(ascentM, descentM)) return ascentM - descentM;
+  return isMultiPitchRoute(setup.routeType) ? 0 : totals.ascentStartHeightM;
 }
 
-function countRappelsLeft(context: FiguresContext, distanceM: number): number {
+function countRappelsLeft(context: FiguresContext, distanceM: number): number | null {
   const { totals, setup } = context;
-  const finishedCount = totals.rappel.count - (isEntryOpen(totals, "rappel") ? 1 : 0);
+  const isRappelOpen = isEntryOpen(totals, "rappel");
+  const finishedCount = totals.rappel.count - (isRappelOpen ? 1 : 0);
   const referenceCount = getReferenceRappels(context).length - finishedCount;
   if (referenceCount > 0) return referenceCount;
-  return Math.ceil(distanceM / getUsableRopeLength("rappel", setup));
-}
-
-/** Returns no rappels for lower-offs and for a retreat, where the recorded descent doesn't apply. */
-export function getReferenceRappels(context: FiguresContext): ReferencePlan["rappels"] {
-  const isRetreat = isDescending(context) && !isPlanMet(context);
-  return isMultiPitchRoute(context.setup.routeType) && !isRetreat
-    ? (context.referencePlan?.rappels ?? [])
-    : [];
+  if (isWalkingOff(context)) return null;
+  const ropeOutM =
+    isRappelOpen && isDescending(context) ? getLatestProgress(totals, "rappel").distanceM : 0;
+  return Math.ceil((ropeOutM + distanceM) / getUsableRopeLength("rappel", setup));
 }
 
 /** Returns 0 before the first movement in that direction. */

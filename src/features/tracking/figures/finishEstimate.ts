@@ -1,5 +1,6 @@
-import { getReferenceRappels, isDescending, type RemainingEstimates } from "./estimates";
+import type { RemainingEstimate, RemainingEstimates } from "./estimates";
 import type { FiguresContext } from "./figuresContext";
+import { getReferenceRappels, isDescending } from "./planProgress";
 import { sumReferenceField, type ReferenceEntry } from "./referencePlan";
 import { isEntryOpen, type DirectionTotals, type Totals } from "./totals";
 import { isMultiPitchRoute } from "../rope/usableRopeLength";
@@ -9,18 +10,14 @@ const DEFAULT_RAPPEL_CYCLE_MS = 10 * 60_000;
 
 /**
  * Estimates the elapsed time until the party is back down, belays and rigging included.
- * Returns null without a plan, and without a reference plan until the first pitch is finished.
+ * Returns null without a plan, and without a reference plan until a pitch cycle is complete.
  */
 export function estimateTimeToFinish(
   context: FiguresContext,
   { toTop, toBase }: RemainingEstimates,
 ): number | null {
   const ascentMs = isDescending(context) ? 0 : estimateAscentTime(context, toTop.count);
-  // On a day of single pitches, each pitch's cycle already includes its lower-off.
-  const lowerOffMs = isDescending(context) && toBase.count !== 0 ? toBase.timeMs : 0;
-  const descentMs = isMultiPitchRoute(context.setup.routeType)
-    ? estimateDescentTime(context, toBase.count)
-    : lowerOffMs;
+  const descentMs = estimateDescentTime(context, toBase);
   return ascentMs === null || descentMs === null ? null : Math.round(ascentMs + descentMs);
 }
 
@@ -35,19 +32,22 @@ function estimateAscentTime(context: FiguresContext, pitchesLeft: number | null)
     }));
     return estimateFromReference(totals.pitch, cycles, totals.elapsedMs);
   }
-  const cycleMs = calculateMeanCycle(totals.pitch) ?? getFirstPitchCycle(totals);
-  if (cycleMs === null || pitchesLeft === null) return null;
+  if (pitchesLeft === null) return null;
+  const cycleMs = calculateMeanCycle(totals.pitch);
+  if (cycleMs === null) return pitchesLeft === 0 && !isEntryOpen(totals, "pitch") ? 0 : null;
   return calculateCycleLeft(totals.pitch, cycleMs, totals.elapsedMs) + pitchesLeft * cycleMs;
 }
 
-/** At the first belay, the time since the pitch began is the only measure of a cycle. */
-function getFirstPitchCycle(totals: Totals): number | null {
-  if (totals.pitch.count === 0 || isEntryOpen(totals, "pitch")) return null;
-  return totals.elapsedMs - totals.pitch.latestStartMs;
+function estimateDescentTime(context: FiguresContext, toBase: RemainingEstimate): number | null {
+  const isMultiPitch = isMultiPitchRoute(context.setup.routeType);
+  // On a day of single pitches, each pitch's cycle already includes its lower-off.
+  if (toBase.count === 0 || (!isMultiPitch && !isDescending(context))) return 0;
+  // A lower-off and a walk-off need no rigging.
+  if (!isMultiPitch || toBase.count === null) return toBase.timeMs;
+  return estimateRappelTime(context, toBase.count);
 }
 
-function estimateDescentTime(context: FiguresContext, rappelsLeft: number | null): number | null {
-  if (!rappelsLeft) return rappelsLeft;
+function estimateRappelTime(context: FiguresContext, rappelsLeft: number): number {
   const { totals } = context;
   const referenceRappels = getReferenceRappels(context);
   if (totals.rappel.count < referenceRappels.length) {

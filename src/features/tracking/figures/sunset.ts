@@ -9,6 +9,7 @@ interface Position {
 
 /** Times are milliseconds since the Unix epoch. */
 export interface FinishForecast {
+  /** Null without an estimate, and once no time is left. */
   finishEpochMs: number | null;
   /** Null without a position, in polar day and in polar night. */
   sunsetEpochMs: number | null;
@@ -21,7 +22,7 @@ export function forecastFinish(
   timeToFinishMs: number | null,
   position: Position | null,
 ): FinishForecast {
-  const finishEpochMs = timeToFinishMs === null ? null : nowEpochMs + timeToFinishMs;
+  const finishEpochMs = timeToFinishMs ? nowEpochMs + timeToFinishMs : null;
   const sunsetEpochMs = position && findSunset(position, nowEpochMs, finishEpochMs);
   const isAfterSunset =
     finishEpochMs === null || sunsetEpochMs === null ? null : finishEpochMs > sunsetEpochMs;

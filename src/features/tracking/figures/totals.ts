@@ -35,6 +35,8 @@ export interface Totals {
   lastSegment: Segment | undefined;
   /** Kind of the latest entry that is not a rest. */
   lastDirection: RunKind | null;
+  /** Height at the start of the latest sequence of pitches with no rappel between them. */
+  ascentStartHeightM: number;
 }
 
 const NO_DISPLACEMENT: Displacement = { heightM: 0, distanceM: 0 };
@@ -57,6 +59,7 @@ export const EMPTY_TOTALS: Totals = {
   stateDurationMs: 0,
   lastSegment: undefined,
   lastDirection: null,
+  ascentStartHeightM: 0,
 };
 
 export function addSegment(totals: Totals, segment: Segment, climbSlopeDeg: number): Totals {
@@ -84,6 +87,9 @@ export function addSegment(totals: Totals, segment: Segment, climbSlopeDeg: numb
   };
   next[kind] = { ...direction, latest };
   next.lastDirection = kind;
+  if (kind === "pitch" && totals.lastDirection !== "pitch") {
+    next.ascentStartHeightM = segment.startHeightM;
+  }
   return next;
 }
 

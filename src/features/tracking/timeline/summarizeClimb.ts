@@ -2,6 +2,7 @@ import { extent, max } from "d3-array";
 
 import { calculateCumulativeFigures, type CumulativeFigures } from "../figures/climbFigures";
 import { getEntryKind, type LogEntryKind } from "../figures/logEntries";
+import { isOffRope } from "../rope/usableRopeLength";
 import type { ClimbRecord, ProfilePoint } from "../types";
 import { createClimbTimeline, type ClimbTimeline } from "./climbTimeline";
 import { createHeightProfile } from "./heightProfile";
@@ -14,7 +15,7 @@ export interface ClimbSummary extends CumulativeFigures {
   heightM: number;
   /** Excludes gaps. */
   durationMs: number;
-  /** Route distances. Null without a pitch, or without a rappel. */
+  /** Route distances, among the entries that the rope allows. Null without such an entry. */
   longestPitchM: number | null;
   longestRappelM: number | null;
   hasTrack: boolean;
@@ -49,8 +50,14 @@ function findExtremeHeight({ segments }: ClimbTimeline): number {
   return -lowestM > highestM ? lowestM : highestM;
 }
 
-function findLongestDistance({ logEntries }: ClimbTimeline, kind: LogEntryKind): number | null {
-  return max(logEntries, (entry) => (entry.kind === kind ? entry.distanceM : null)) ?? null;
+function findLongestDistance(
+  { climb, logEntries }: ClimbTimeline,
+  kind: LogEntryKind,
+): number | null {
+  const ropedEntries = logEntries.filter(
+    (entry) => entry.kind === kind && !isOffRope(entry.distanceM ?? 0, climb.ropeLengthM),
+  );
+  return max(ropedEntries, (entry) => entry.distanceM) ?? null;
 }
 
 function hasPositionFix({ sampleCount, getSample }: ClimbTimeline): boolean {

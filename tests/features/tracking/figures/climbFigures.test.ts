@@ -56,13 +56,13 @@ describe("distance", () => {
 
   test("of the current pitch restarts with each pitch", () => {
     const figures = calculateFinalFigures(TWO_PITCH_DAY.slice(0, 6));
-    expect(figures).toMatchObject({ pitchNo: 2, currentAscentDistanceM: 20, ascentDistanceM: 50 });
+    expect(figures).toMatchObject({ pitchNo: 2, latestRunDistanceM: 20, ascentDistanceM: 50 });
   });
 
   test("of the current rappel is positive", () => {
     expect(calculateFinalFigures(TWO_PITCH_DAY.slice(0, 10))).toMatchObject({
       rappelNo: 2,
-      currentDescentDistanceM: 25,
+      latestRunDistanceM: 25,
       descentDistanceM: 50,
     });
   });

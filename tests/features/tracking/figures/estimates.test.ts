@@ -104,3 +104,73 @@ describe("back down", () => {
     expect(toBase.count).toBe(0);
   });
 });
+
+describe("rappels left", () => {
+  test("include the rope that the open rappel has used", () => {
+    const { toBase } = calculateFinalFigures(
+      [
+        ["P1", 700, 70],
+        ["R1", 40, -20],
+      ],
+      { plannedPitches: 1 },
+    );
+    expect(toBase.count).toBe(3);
+  });
+
+  test("are unknown in a walk-off", () => {
+    const { toBase } = calculateFinalFigures(
+      [
+        ["P1", 3000, 300],
+        ["R1", 500, -100],
+      ],
+      { plannedPitches: 1 },
+    );
+    expect(toBase).toEqual({ timeMs: 1_000_000, heightM: 200, distanceM: 200, count: null });
+  });
+});
+
+describe("on a sport day with 6 m of drift", () => {
+  const setup = { routeType: "sport", plannedPitches: 5 };
+  const firstRoute: Step[] = [
+    ["P1", 200, 20],
+    ["R1", 20, -20],
+    ["rest", 3600, 6],
+  ];
+
+  test("the way down is the lower-off of the current route", () => {
+    const { toBase } = calculateFinalFigures([...firstRoute, ["P2", 50, 5]], setup);
+    expect(toBase).toMatchObject({ heightM: 20, count: 1 });
+  });
+
+  test("nothing is left to descend on the ground", () => {
+    const { toBase } = calculateFinalFigures(
+      [...firstRoute, ["P2", 200, 20], ["R2", 20, -20]],
+      setup,
+    );
+    expect(toBase).toMatchObject({ heightM: 0, count: 0 });
+  });
+});
+
+describe("a recording that begins with rappels", () => {
+  const rappels: Step[] = [
+    ["R1", 50, -25],
+    ["rest", 300, 0],
+    ["R2", 50, -25],
+    ["rest", 300, 0],
+  ];
+
+  test("takes a planned height alone as the depth of a canyon", () => {
+    expect(calculateFinalFigures(rappels, { plannedHeightM: 130 })).toMatchObject({
+      toTop: UNKNOWN,
+      toBase: { timeMs: 160_000, heightM: 80, count: 3 },
+    });
+  });
+
+  test("measures the planned route from the bottom of the rappels", () => {
+    const { toTop } = calculateFinalFigures([...rappels, ["P1", 200, 20]], {
+      plannedHeightM: 50,
+      plannedPitches: 2,
+    });
+    expect(toTop.heightM).toBe(30);
+  });
+});

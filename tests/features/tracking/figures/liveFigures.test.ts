@@ -45,7 +45,7 @@ test("a stop stays inside the pitch while the rope gauge runs", () => {
   expect(figures).toMatchObject({
     state: "rest",
     pitchNo: 1,
-    currentAscentDistanceM: 30,
+    latestRunDistanceM: 30,
     restCount: 1,
   });
 });

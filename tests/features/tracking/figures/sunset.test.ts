@@ -57,3 +57,10 @@ test("the sunset needs no plan", () => {
     isAfterSunset: null,
   });
 });
+
+test("there is no finish time once the party is down", () => {
+  expect(forecastAt("2026-06-21T22:00Z", 0, LONDON)).toMatchObject({
+    finishEpochMs: null,
+    isAfterSunset: null,
+  });
+});

@@ -43,7 +43,7 @@ describe("the figures at a moment", () => {
       stateDurationMs: 100_000,
       heightM: 40,
       pitchNo: 2,
-      currentAscentDistanceM: 10,
+      latestRunDistanceM: 10,
       ascentDistanceM: 40,
       speedMps: 0.1,
       slopeDeg: 90,

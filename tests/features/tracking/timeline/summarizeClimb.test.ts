@@ -102,3 +102,13 @@ describe("the profile", () => {
     expect(summarizeSteps([]).profile).toEqual([]);
   });
 });
+
+test("a walk-off is not the longest rappel", () => {
+  const record = buildSegmentedRecord([
+    ["R1", 50, -25],
+    ["rest", 300, 0],
+    ["R2", 2000, -400],
+  ]);
+
+  expect(summarizeClimb(record).summary.longestRappelM).toBe(25);
+});

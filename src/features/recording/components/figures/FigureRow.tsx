@@ -16,10 +16,10 @@ interface FigureRowProps {
   units: UnitSystem;
 }
 
-/** Elapsed time, the distance of the current pitch or rappel, average speed and calories. */
+/** Elapsed time, the distance of the latest pitch or rappel, average speed and calories. */
 export function FigureRow({ figures, units }: FigureRowProps): ReactNode {
-  const { elapsedMs, rappelNo, currentAscentDistanceM, currentDescentDistanceM } = figures;
-  const currentDistanceM = rappelNo === null ? currentAscentDistanceM : currentDescentDistanceM;
+  const { elapsedMs, pitchNo, rappelNo, latestRunKind, latestRunDistanceM } = figures;
+  const hasRunEnded = latestRunKind !== null && pitchNo === null && rappelNo === null;
   return (
     <View className="flex-row flex-wrap gap-y-2 px-0.5">
       <MemoizedFigure
@@ -28,8 +28,8 @@ export function FigureRow({ figures, units }: FigureRowProps): ReactNode {
         className="min-w-[25%] pr-2"
       />
       <MemoizedFigure
-        label={rappelNo === null ? "This pitch" : "This rappel"}
-        value={formatLengthValue(currentDistanceM, units)}
+        label={`${hasRunEnded ? "Last" : "This"} ${latestRunKind ?? "pitch"}`}
+        value={formatLengthValue(latestRunDistanceM, units)}
         unit={LENGTH_UNITS[units].symbol}
         className="min-w-[32%] pr-2"
       />

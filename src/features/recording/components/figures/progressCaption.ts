@@ -11,6 +11,7 @@ export function formatProgressCaption(
     const isWithinPlan = plannedPitches !== null && pitchNo <= plannedPitches;
     return isWithinPlan ? `Pitch ${pitchNo} of ${plannedPitches}` : `Pitch ${pitchNo}`;
   }
-  if (rappelCount > 0) return `${pitchCount} up · ${rappelCount} down`;
+  if (pitchCount > 0 && rappelCount > 0) return `${pitchCount} up · ${rappelCount} down`;
+  if (rappelCount > 0) return `${formatCount(rappelCount, "rappel")} done`;
   return pitchCount > 0 ? `${formatCount(pitchCount, "pitch", "pitches")} done` : "At the start";
 }

@@ -22,11 +22,19 @@ export function LiveProfile(): ReactNode {
   return <HeightProfile points={points} hasFill hasEndMarker className="h-24 flex-1" />;
 }
 
-export function LiveRopeGauge(): ReactNode {
+function useWarningText(): string | null {
   const { units } = useSettings();
-  const warningText = useSnapshot((snapshot) => formatActiveWarning(snapshot, units));
-  if (warningText === null) return <RopeGaugePanel />;
-  return <RopeWarningPanel text={warningText} units={units} />;
+  return useSnapshot((snapshot) => formatActiveWarning(snapshot, units));
+}
+
+/** Replaces `LiveRopeGauge`. It belongs in the fixed header, where scrolling cannot hide it. */
+export function LiveRopeWarning(): ReactNode {
+  const warningText = useWarningText();
+  return warningText !== null && <RopeWarningPanel text={warningText} />;
+}
+
+export function LiveRopeGauge(): ReactNode {
+  return useWarningText() === null && <RopeGaugePanel />;
 }
 
 export function LiveTotals(): ReactNode {

@@ -8,7 +8,7 @@ import { LiveLayout } from "../LiveLayout";
 import { RopeSetupRows } from "../RopeSetupRows";
 import { ForecastLine } from "./ForecastLine";
 import { LiveControls } from "./LiveControls";
-import { LiveHeight, LiveProfile, LiveRopeGauge, LiveTotals } from "./LiveFigures";
+import { LiveHeight, LiveProfile, LiveRopeGauge, LiveRopeWarning, LiveTotals } from "./LiveFigures";
 import { LiveHeader } from "./LiveHeader";
 import { PitchMarkRow } from "./PitchMarkRow";
 import { DriftNotice, InterruptionNotice, ProblemNotices } from "./RecordingNotices";
@@ -32,8 +32,14 @@ function LiveRopeSetup(): ReactNode {
 
 /** Renders once. Each child selects its own part of the snapshot. */
 export function LiveRecording(): ReactNode {
+  const header = (
+    <>
+      <LiveHeader />
+      <LiveRopeWarning />
+    </>
+  );
   return (
-    <LiveLayout header={<LiveHeader />} controls={<LiveControls />}>
+    <LiveLayout header={header} controls={<LiveControls />}>
       <InterruptionNotice />
       <View className="-mb-1 flex-row items-center gap-4">
         <LiveHeight />

@@ -1,6 +1,9 @@
 import type { ReactNode } from "react";
 
 import { Notice } from "@/components/common/Notice";
+import { useSettings } from "@/features/settings/hooks/useSettings";
+import { TYPICAL_DRIFT_M_PER_HOUR } from "@/features/tracking/pressure";
+import { formatLength } from "@/lib/formatNumber";
 
 import { useSnapshot } from "../../hooks/useRecording";
 import { PhoneSettingsButton } from "../PhoneSettingsButton";
@@ -67,12 +70,13 @@ export function ProblemNotices(): ReactNode {
 }
 
 export function DriftNotice(): ReactNode {
+  const { units } = useSettings();
   if (!useSnapshot(({ figures }) => figures.showDriftNote)) return null;
   return (
     <Notice
       icon="cloud"
       title="Drift may reduce accuracy"
-      message="After 3 hours, weather can shift the height by several metres."
+      message={`Weather can shift the height by ${formatLength(TYPICAL_DRIFT_M_PER_HOUR, units)} an hour, or more in a front.`}
     />
   );
 }

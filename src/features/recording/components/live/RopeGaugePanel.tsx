@@ -5,25 +5,41 @@ import { Button } from "@/components/ui/Button";
 import { Panel } from "@/components/ui/Panel";
 import { Text } from "@/components/ui/Text";
 import { useSettings } from "@/features/settings/hooks/useSettings";
+import { getUsableRopeLength, isMultiPitchRoute } from "@/features/tracking/rope/usableRopeLength";
 import { getWarningZones } from "@/features/tracking/rope/warningZones";
 import { roundToDecimals } from "@/features/tracking/rounding";
+import type { RunKind } from "@/features/tracking/trackerTypes";
 import { formatLength, formatLengthValue } from "@/lib/formatNumber";
 
 import { RopeBar } from "./RopeBar";
 import { useRecordingCommands, useSnapshot } from "../../hooks/useRecording";
+import type { RecordingSnapshot } from "../../types";
+
+/** At a rappel anchor the gauge keeps the rappel's scale, which can be half that of a pitch. */
+function getScaleKind({ climb, figures, rope }: RecordingSnapshot): RunKind {
+  const expectedKind = isMultiPitchRoute(climb.routeType) ? figures.latestRunKind : null;
+  return rope.kind ?? expectedKind ?? "pitch";
+}
 
 export function RopeGaugePanel(): ReactNode {
   const { units, ropeWarnMarginM } = useSettings();
   const { setWarningsMuted } = useRecordingCommands();
-  const { climb, kind, ropeOutM, usableLengthM, isMuted, isOff, referenceM } = useSnapshot(
-    ({ climb, figures, rope: { warning, warningZones, ...gauge } }) => ({
-      ...gauge,
-      climb,
-      ropeOutM: gauge.isOff ? 0 : roundToDecimals(gauge.ropeOutM, 1),
-      referenceM: figures.referencePitchDistanceM,
-    }),
+  const { climb, kind, scaleKind, ropeOutM, isMuted, isOff, referenceM } = useSnapshot(
+    (snapshot) => {
+      const { climb, figures, rope } = snapshot;
+      return {
+        climb,
+        kind: rope.kind,
+        scaleKind: getScaleKind(snapshot),
+        ropeOutM: rope.isOff ? 0 : roundToDecimals(rope.ropeOutM, 1),
+        isMuted: rope.isMuted,
+        isOff: rope.isOff,
+        referenceM: figures.referencePitchDistanceM,
+      };
+    },
   );
-  const warningZones = getWarningZones(kind ?? "pitch", { ...climb, ropeWarnMarginM });
+  const usableLengthM = getUsableRopeLength(scaleKind, climb);
+  const warningZones = getWarningZones(scaleKind, { ...climb, ropeWarnMarginM });
   const ropeOut = isOff ? "Off" : formatLengthValue(ropeOutM, units, 1);
   const usableLength = formatLength(usableLengthM, units);
 
