@@ -44,7 +44,7 @@ export function analyzeTrace(
     if (activity !== events.liveStates.at(-1)?.type) events.liveStates.push({ t, type: activity });
   }
 
-  const segments = tracker.finish();
+  const segments = tracker.getFinalSegments();
   return {
     pitches: summarizeRuns(segments, "pitchNo"),
     rappels: summarizeRuns(segments, "rappelNo"),

@@ -50,5 +50,5 @@ export function createClimbRecord(
     { ...DEFAULT_TRACKER_CONFIG, ...climb },
     { samples, pitchMarkTimes: climb.pitchMarkTimes, pauseTimes: [] },
   );
-  return { climb, segments: tracker.finish(), samples };
+  return { climb, segments: tracker.getFinalSegments(), samples };
 }

@@ -1,6 +1,6 @@
 import { runWithScreenOff, SCREEN_MODES, startLiveRecording } from "@tests/support/liveApp";
-import { filterSpokenTexts } from "@tests/support/tracePlayer";
 import { flushPromises } from "@tests/support/playback";
+import { filterSpokenTexts } from "@tests/support/tracePlayer";
 
 const settings = { voiceIntervalMin: 1, voiceItems: ["elapsedTime"], triggersEnabled: true };
 

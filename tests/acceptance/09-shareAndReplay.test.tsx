@@ -9,8 +9,8 @@ import { createClimbRecord } from "@dev/scenarios/createClimbRecord";
 import { generateScenario } from "@dev/scenarios/generateScenario";
 import { buildFixtureRecord } from "@tests/features/climbPackage/packageFixture";
 import { openClimbDetail } from "@tests/features/climbs/support";
-import { startLiveRecording, stopLiveRecording } from "@tests/support/liveApp";
 import { chooseFile, exportFile, openImportScreen } from "@tests/features/sharing/sharingActions";
+import { startLiveRecording, stopLiveRecording } from "@tests/support/liveApp";
 import { pressButton, renderApp } from "@tests/support/renderApp";
 import { createTestServices } from "@tests/support/testServices";
 

@@ -42,3 +42,18 @@ test("a climb that is reloaded in mid-pitch resumes and appears in Climbs", asyn
   await openTab(page, "Climbs");
   await expect(page.getByRole("button", { name: /^North Ridge/ })).toBeVisible();
 });
+
+test("a rope warning is visible on a small phone that is scrolled to the end", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { speed: "0" });
+  await loadSteps(page, [
+    [30, 0],
+    [135, 27],
+  ]);
+  await pressButton(page, "Start");
+  await page.getByText("Mute rope warnings").scrollIntoViewIfNeeded();
+
+  await advanceSeconds(page, 165);
+
+  await expect(page.getByText("3 m to half rope")).toBeInViewport({ ratio: 1 });
+});

@@ -1,14 +1,14 @@
 import type { Reading } from "@/features/tracking/sampler";
 
-import { createButtonBinding } from "./buttonBinding";
-import type { DeviceResources } from "./deviceResources";
+import { createButtonBinding } from "./device/buttonBinding";
+import type { DeviceResources } from "./device/deviceResources";
+import { createNotificationUpdater } from "./device/recordingNotification";
+import { subscribeToSensorFeed } from "./device/sensorFeed";
 import { createRecordingCommands } from "./recordingCommands";
 import { createRecordingFeedback } from "./recordingFeedback";
-import { createNotificationUpdater } from "./recordingNotification";
-import type { RecordingSession } from "./recordingSession";
 import { hasCrossedInterval, MAX_RECORDING_MS } from "./recordingTime";
 import { createRecordingWriter } from "./recordingWriter";
-import { subscribeToSensorFeed } from "./sensorFeed";
+import type { RecordingSession } from "./session/recordingSession";
 import type {
   RecordingCommands,
   RecordingDependencies,

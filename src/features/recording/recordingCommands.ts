@@ -2,7 +2,7 @@ import type { NoticeName } from "@/features/voice/eventSentences";
 import type { Clock } from "@/services/clock/clock";
 
 import type { RecordingFeedback } from "./recordingFeedback";
-import type { RecordingSession } from "./recordingSession";
+import type { RecordingSession } from "./session/recordingSession";
 import type { RecordingCommands } from "./types";
 
 /** Pause appears where Start and Resume were, so the second tap of a double tap lands on it. */

@@ -4,13 +4,13 @@ import type { Settings } from "@/features/settings/types";
 import { NOTICE_SENTENCES } from "@/features/voice/eventSentences";
 
 import { createActiveRecording, type ActiveRecording } from "./activeRecording";
-import { createDeviceResources } from "./deviceResources";
-import { createInitialNotification } from "./recordingNotification";
-import type { RecordingSession } from "./recordingSession";
+import { createDeviceResources } from "./device/deviceResources";
+import { createInitialNotification } from "./device/recordingNotification";
 import { calculateResumeTime } from "./recordingTime";
 import { findInterruptedRecording, finishClimb } from "./repositories/recordingRepository";
-import { restoreSession } from "./restoreSession";
-import { startSession } from "./startSession";
+import type { RecordingSession } from "./session/recordingSession";
+import { restoreSession } from "./session/restoreSession";
+import { startSession } from "./session/startSession";
 import type {
   InterruptedRecording,
   RecordingDependencies,

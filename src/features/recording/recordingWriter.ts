@@ -4,12 +4,12 @@ import type { Database, Transaction } from "@/db/database";
 import { insertSamples } from "@/features/climbs/repositories/sampleRepository";
 import type { Sample } from "@/features/tracking/types";
 
-import type { RecordingSession } from "./recordingSession";
 import {
   finishClimb,
   insertRecordingHeader,
   updateRecordingHeader,
 } from "./repositories/recordingRepository";
+import type { RecordingSession } from "./session/recordingSession";
 import type { RecordingHeader } from "./types";
 
 /** A rejected write keeps its changes for the next call. */

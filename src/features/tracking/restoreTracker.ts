@@ -20,12 +20,12 @@ export function createTrackerRestorer(
 ): TrackerRestorer {
   const tracker = createTracker(config);
   const commands = [
-    ...pitchMarkTimes.map((t) => ({ t, execute: tracker.markPitch })),
-    ...pauseTimes.map((t) => ({ t, execute: tracker.startGap })),
+    ...pitchMarkTimes.map((t) => ({ t, executeCommand: tracker.markPitch })),
+    ...pauseTimes.map((t) => ({ t, executeCommand: tracker.startGap })),
   ].sort((first, second) => first.t - second.t);
 
   function executeCommandsBefore(t: number): void {
-    while (commands[0] && commands[0].t < t) commands.shift()?.execute();
+    while (commands[0] && commands[0].t < t) commands.shift()?.executeCommand();
   }
 
   return {

@@ -48,7 +48,7 @@ export function createTracker(initialConfig: TrackerConfig): Tracker {
       heightM = sample.heightM;
       detectPausedMovement = null;
       detector.addSample(sample);
-      const events = [announceNewRun(), ropeMonitor.update(detector.getDetection())];
+      const events = [announceNewRun(), ropeMonitor.checkRope(detector.getDetection())];
       return events.filter((event) => event !== null);
     },
     markPitch: () => {
@@ -69,7 +69,7 @@ export function createTracker(initialConfig: TrackerConfig): Tracker {
     },
     setWarningsMuted: (isMuted) => ropeMonitor.setMuted(detector.getDetection(), isMuted),
     getState,
-    finish: () => {
+    getFinalSegments: () => {
       const { settledSegments, openSegments } = detector.getFinalSegments();
       return [...settledSegments, ...openSegments];
     },

@@ -92,5 +92,5 @@ export interface Tracker {
   setWarningsMuted: (isMuted: boolean) => void;
   getState: () => TrackingState;
   /** Returns all segments as if the recording stopped at the last sample. Changes no state. */
-  finish: () => Segment[];
+  getFinalSegments: () => Segment[];
 }

@@ -1,7 +1,7 @@
 import { failDatabaseWrites } from "@tests/support/testDatabase";
+import { filterSpokenTexts } from "@tests/support/tracePlayer";
 
 import { launchRecorder, recordSteps } from "./testRecorder";
-import { filterSpokenTexts } from "@tests/support/tracePlayer";
 
 test("30 s of recording write three batches of samples and nothing else", async () => {
   const recorder = await recordSteps([[30, 0]]);

@@ -1,7 +1,7 @@
 import { flushPromises } from "@tests/support/playback";
+import { filterSpokenTexts } from "@tests/support/tracePlayer";
 
 import { recordSteps } from "./testRecorder";
-import { filterSpokenTexts } from "@tests/support/tracePlayer";
 
 const FIRST_PITCH_STEPS = [
   [30, 0],

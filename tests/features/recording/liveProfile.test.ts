@@ -1,4 +1,4 @@
-import { createLiveProfile } from "@/features/recording/liveProfile";
+import { createLiveProfile } from "@/features/recording/session/liveProfile";
 
 function buildSegment(type, [startT, endT], [startHeightM, endHeightM]) {
   return { type, startT, endT, startHeightM, endHeightM };

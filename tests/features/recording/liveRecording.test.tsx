@@ -1,10 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { killAndRelaunchApp, startLiveRecording, stopLiveRecording } from "@tests/support/liveApp";
 import { fillField, openTab, pressButton } from "@tests/support/renderApp";
 import { failDatabaseWrites } from "@tests/support/testDatabase";
 import { createTestServices } from "@tests/support/testServices";
-
-import { killAndRelaunchApp, startLiveRecording, stopLiveRecording } from "@tests/support/liveApp";
 
 const HOUR_MS = 3_600_000;
 const POSITION = { lat: 46.5, lon: 11.8, accuracyM: 8 };

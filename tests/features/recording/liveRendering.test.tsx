@@ -2,11 +2,10 @@ import { act, render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 
 import { App } from "@/App";
-import { pressButton } from "@tests/support/renderApp";
-import { createTestServices } from "@tests/support/testServices";
-
 import { setAppState } from "@tests/support/appState";
 import { startLiveRecording } from "@tests/support/liveApp";
+import { pressButton } from "@tests/support/renderApp";
+import { createTestServices } from "@tests/support/testServices";
 import { createTracePlayer } from "@tests/support/tracePlayer";
 
 /** A text has a new `style` array after each render of its component. */

@@ -1,10 +1,9 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { fillField, openTab, pressButton, pressControl, renderApp } from "@tests/support/renderApp";
-import { createTestServices } from "@tests/support/testServices";
-
 import { setAppState } from "@tests/support/appState";
 import { renderLive, stopLiveRecording } from "@tests/support/liveApp";
+import { fillField, openTab, pressButton, pressControl, renderApp } from "@tests/support/renderApp";
+import { createTestServices } from "@tests/support/testServices";
 
 test("the setup says when it will warn and speak", async () => {
   await renderApp();

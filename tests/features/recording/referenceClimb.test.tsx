@@ -2,9 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { buildScenario } from "@dev/scenarios/buildTrace";
 import { createClimbRecord } from "@dev/scenarios/createClimbRecord";
-import { openTab, pressButton } from "@tests/support/renderApp";
-
 import { killAndRelaunchApp, renderLive } from "@tests/support/liveApp";
+import { openTab, pressButton } from "@tests/support/renderApp";
 
 const referenceRecord = createClimbRecord(
   buildScenario(

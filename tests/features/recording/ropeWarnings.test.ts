@@ -1,8 +1,8 @@
 import { generateScenario } from "@dev/scenarios/generateScenario";
 import { playReadings } from "@tests/support/playback";
+import { filterSpokenTexts } from "@tests/support/tracePlayer";
 
 import { recordSteps } from "./testRecorder";
-import { filterSpokenTexts } from "@tests/support/tracePlayer";
 
 function listWarnings({ services }) {
   return filterSpokenTexts(services, /half rope|rope left|End of rope/i);

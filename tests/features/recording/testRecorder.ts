@@ -9,7 +9,6 @@ import { DEFAULT_SCENARIO_SETUP, TRACE_START_PRESSURE_HPA } from "@dev/scenarios
 import { flushPromises } from "@tests/support/playback";
 import { openTestDatabase } from "@tests/support/testDatabase";
 import { createTestServices } from "@tests/support/testServices";
-
 import { createTracePlayer } from "@tests/support/tracePlayer";
 
 /** Runs the recording controller on fakes and real SQLite, without React. */

@@ -64,7 +64,7 @@ function playRecording(recording) {
     config,
     history,
     states,
-    segmentLists: [tracker.finish(), [...settledSegments, ...openSegments]],
+    segmentLists: [tracker.getFinalSegments(), [...settledSegments, ...openSegments]],
   };
 }
 
@@ -160,6 +160,6 @@ test("a tracker restored from the stored history has the identical state", () =>
 
 test("an undone mark leaves the segments of a recording without that mark", () => {
   assertProperty(({ config, history, segmentLists: [finalSegments] }) => {
-    expect(restoreTracker(config, history).finish()).toEqual(finalSegments);
+    expect(restoreTracker(config, history).getFinalSegments()).toEqual(finalSegments);
   });
 });

@@ -8,7 +8,7 @@ export const MEDIAN_DELAY_S = (MEDIAN_SAMPLE_COUNT - 1) / 2;
 /** The heights between two gaps, one for each second. Index ranges are inclusive. */
 export interface HeightSeries {
   /** Interpolates the seconds that have no sample. */
-  append: (t: number, heightM: number) => void;
+  appendPoint: (t: number, heightM: number) => void;
   getLastIndex: () => number;
   /** Takes constant time. Clamps both indexes to zero. */
   getMean: (startIndex: number, endIndex: number) => number;
@@ -26,7 +26,7 @@ export function createHeightSeries(startT: number): HeightSeries {
   let lastHeightM = 0;
   let lastIndex = -1;
 
-  function append(t: number, heightM: number): void {
+  function appendPoint(t: number, heightM: number): void {
     const index = Math.floor(t / 1000) - Math.floor(startT / 1000);
     for (; lastIndex < index; lastIndex++) {
       lastHeightM += (heightM - lastHeightM) / (index - lastIndex);
@@ -42,7 +42,7 @@ export function createHeightSeries(startT: number): HeightSeries {
   }
 
   return {
-    append,
+    appendPoint,
     getMean,
     getTrailingMean: (lengthS, ageS = 0) =>
       getMean(lastIndex - ageS - lengthS + 1, lastIndex - ageS),

@@ -47,8 +47,11 @@ export function createMotionEstimator(
 
   function addSample(sample: Sample, thresholds: Thresholds): Motion {
     const { t } = sample;
-    if (acceptPoint(sample, thresholds.jumpM)) series.append(t, sample.heightM);
-    const { activeMovement, isHeld, completedMovement } = movementDetector.update(t, thresholds);
+    if (acceptPoint(sample, thresholds.jumpM)) series.appendPoint(t, sample.heightM);
+    const { activeMovement, isHeld, completedMovement } = movementDetector.detectMovement(
+      t,
+      thresholds,
+    );
 
     let { activity, activitySinceT } = motion;
     if (activeMovement && isHeld) {

@@ -26,7 +26,7 @@ interface MovementUpdate {
 
 interface MovementDetector {
   /** Call once for each sample, after appending it to the series. */
-  update: (t: number, thresholds: Thresholds) => MovementUpdate;
+  detectMovement: (t: number, thresholds: Thresholds) => MovementUpdate;
   /** Returns where the active movement stopped, if it has and the rate test is yet to show that. */
   findPendingStop: (thresholds: Thresholds) => Breakpoint | null;
 }
@@ -86,7 +86,7 @@ export function createMovementDetector(
   }
 
   return {
-    update: (t, thresholds) => {
+    detectMovement: (t, thresholds) => {
       active ??= startMovement(thresholds);
       if (!active) {
         return enterRest(findSlowMovement(series, { restStartIndex, lastAscentIndex }, thresholds));

@@ -2,7 +2,7 @@ import type { RemainingEstimate, RemainingEstimates } from "./estimates";
 import type { FiguresContext } from "./figuresContext";
 import { getReferenceRappels, isDescending } from "./planProgress";
 import { sumReferenceField, type ReferenceEntry } from "./referencePlan";
-import { isEntryOpen, type DirectionTotals, type Totals } from "./totals";
+import { isEntryOpen, type DirectionTotals } from "./totals";
 import { isMultiPitchRoute } from "../rope/usableRopeLength";
 
 /** Rigging, two climbers' descents and pulling the rope, until a cycle has been measured. */

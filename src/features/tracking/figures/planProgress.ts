@@ -1,7 +1,7 @@
-import { isMultiPitchRoute, isOffRope } from "../rope/usableRopeLength";
 import type { FiguresContext } from "./figuresContext";
 import type { ReferencePlan } from "./referencePlan";
 import { getLatestProgress, getTotalProgress } from "./totals";
+import { isMultiPitchRoute, isOffRope } from "../rope/usableRopeLength";
 
 /** A remaining height under this is barometric drift, not another pitch or rappel. */
 export const HEIGHT_TOLERANCE_M = 4;

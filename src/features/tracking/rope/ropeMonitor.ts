@@ -31,7 +31,7 @@ const INITIAL_STATE: Readonly<RopeState> = {
 
 interface RopeMonitor {
   /** Call once for each sample. */
-  update: (detection: Detection) => TrackingEvent | null;
+  checkRope: (detection: Detection) => TrackingEvent | null;
   getGauge: (detection: Detection) => RopeGauge;
   setMuted: (detection: Detection, isMuted: boolean) => void;
 }
@@ -83,7 +83,7 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
     return null;
   }
 
-  function update(detection: Detection): TrackingEvent | null {
+  function checkRope(detection: Detection): TrackingEvent | null {
     const { motion, runs } = detection;
     const run = getGaugedRun(runs);
     if (!run) return null;
@@ -109,7 +109,7 @@ export function createRopeMonitor(getConfig: () => TrackerConfig): RopeMonitor {
   }
 
   return {
-    update,
+    checkRope,
     getGauge: (detection) =>
       readGauge(detection, getState(getGaugedRun(detection.runs)), getConfig()),
     setMuted: ({ runs }, isMuted) => {

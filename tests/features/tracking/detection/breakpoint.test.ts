@@ -5,7 +5,7 @@ const OPTIONS = { startIndex: 0, endIndex: 9, direction: 1, smoothingS: 1 } as c
 
 function createSeries(heightsM) {
   const series = createHeightSeries(0);
-  heightsM.forEach((heightM, second) => series.append(second * 1000, heightM));
+  heightsM.forEach((heightM, second) => series.appendPoint(second * 1000, heightM));
   return series;
 }
 

@@ -10,7 +10,7 @@ import {
 test("a drop under 8 m is a rest segment inside the pitch", () => {
   const driver = trackSteps([climbBy(20), fallBy(7), restFor(58), climbBy(17), restFor(60)]);
 
-  expect(driver.tracker.finish().map(({ type, pitchNo }) => [type, pitchNo])).toEqual([
+  expect(driver.tracker.getFinalSegments().map(({ type, pitchNo }) => [type, pitchNo])).toEqual([
     ["climb", 1],
     ["rest", 1],
     ["climb", 1],

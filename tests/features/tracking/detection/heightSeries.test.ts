@@ -2,8 +2,8 @@ import { createHeightSeries } from "@/features/tracking/detection/heightSeries";
 
 function createSeriesWithDropout() {
   const series = createHeightSeries(10_400);
-  series.append(10_400, 2);
-  series.append(14_100, 6);
+  series.appendPoint(10_400, 2);
+  series.appendPoint(14_100, 6);
   return series;
 }
 

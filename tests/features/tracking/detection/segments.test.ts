@@ -8,7 +8,7 @@ import {
 } from "../support/trackSteps";
 
 test("a clean 30 m gain is one climb segment of 30.00 m", () => {
-  const segments = trackSteps([restFor(60), climbBy(30), restFor(60)]).tracker.finish();
+  const segments = trackSteps([restFor(60), climbBy(30), restFor(60)]).tracker.getFinalSegments();
 
   expect(segments[1]).toEqual({
     id: 2,
@@ -69,7 +69,7 @@ test("a provisional pitch is rest when the recording ends", () => {
 });
 
 test("a recording without samples has no segments", () => {
-  expect(createTraceDriver([]).tracker.finish()).toEqual([]);
+  expect(createTraceDriver([]).tracker.getFinalSegments()).toEqual([]);
 });
 
 test("segments settle up to the end of a pitch once its belay rest has passed", () => {

@@ -20,24 +20,24 @@ function createState(settledCount: number, segmentCount: number, ropeKind: strin
 }
 
 test("successive calls end with the figures of the stored climb", () => {
-  const calculate = createLiveFiguresCalculator();
-  calculate(createState(0, 3), options);
-  calculate(createState(4, 6), options);
-  const figures = calculate(createState(10, 11), options);
+  const calculateFigures = createLiveFiguresCalculator();
+  calculateFigures(createState(0, 3), options);
+  calculateFigures(createState(4, 6), options);
+  const figures = calculateFigures(createState(10, 11), options);
   expect(createClimbTimeline(record).getFiguresAt(2_200_000)).toMatchObject(figures);
 });
 
 test("a slope change applies to the settled segments", () => {
-  const calculate = createLiveFiguresCalculator();
-  calculate(createState(4, 5), options);
+  const calculateFigures = createLiveFiguresCalculator();
+  calculateFigures(createState(4, 5), options);
   const setup = { ...record.climb, slopeDeg: 30 };
-  expect(calculate(createState(4, 5), { ...options, setup }).ascentDistanceM).toBe(60);
+  expect(calculateFigures(createState(4, 5), { ...options, setup }).ascentDistanceM).toBe(60);
 });
 
 test("segments that reopen are counted once", () => {
-  const calculate = createLiveFiguresCalculator();
-  calculate(createState(4, 5), options);
-  expect(calculate(createState(0, 5), options).ascentDistanceM).toBe(30);
+  const calculateFigures = createLiveFiguresCalculator();
+  calculateFigures(createState(4, 5), options);
+  expect(calculateFigures(createState(0, 5), options).ascentDistanceM).toBe(30);
 });
 
 test("a stop stays inside the pitch while the rope gauge runs", () => {

@@ -24,7 +24,7 @@ export function createTraceDriver(steps: TraceStep[], config: Partial<TrackerCon
   }
 
   const getHeights = (numberField) =>
-    summarizeRuns(tracker.finish(), numberField).map(({ heightM }) => heightM);
+    summarizeRuns(tracker.getFinalSegments(), numberField).map(({ heightM }) => heightM);
 
   const driver = {
     tracker,
@@ -42,7 +42,7 @@ export function createTraceDriver(steps: TraceStep[], config: Partial<TrackerCon
     getGauge: () => tracker.getState().rope,
     getPitchHeights: () => getHeights("pitchNo"),
     getRappelHeights: () => getHeights("rappelNo"),
-    formatFinalSegments: () => formatSegments(tracker.finish()),
+    formatFinalSegments: () => formatSegments(tracker.getFinalSegments()),
   };
   return driver;
 }

@@ -4,12 +4,12 @@ import type { LocationFix } from "@/services/location/locationSource";
 import type { RecordingNotification } from "@/services/recordingService/recordingService";
 
 import { createPositionTracker } from "./positionTracker";
-import type { RecordingDependencies, ResourceStatus } from "./types";
+import type { RecordingDependencies, ResourceStatus } from "../types";
 
 interface Resource {
   /** Does nothing while the resource is running. */
-  start: (startOperation: () => Promise<void>) => void;
-  stop: () => void;
+  startResource: (startOperation: () => Promise<void>) => void;
+  stopResource: () => void;
   hasFailed: () => boolean;
 }
 
@@ -19,14 +19,14 @@ function createResource(stopOperation: () => Promise<void>, onStartSettled?: () 
   let status: "stopped" | "running" | "failed" = "stopped";
 
   return {
-    start: (startOperation) =>
+    startResource: (startOperation) =>
       void mutex.runExclusive(async () => {
         if (status === "running") return;
         const [result] = await Promise.allSettled([startOperation()]);
         status = result.status === "fulfilled" ? "running" : "failed";
         onStartSettled?.();
       }),
-    stop: () =>
+    stopResource: () =>
       void mutex.runExclusive(async () => {
         if (status === "running") await Promise.allSettled([stopOperation()]);
         status = "stopped";
@@ -66,8 +66,8 @@ export function createDeviceResources(
 
   function updateWakeLock(): void {
     const isNeeded = getSettings().keepAwakeEnabled || getStatus().screenOffBlocker !== null;
-    if (activeNotification && isNeeded) wakeLock.start(() => keepAwake.setEnabled(true));
-    else wakeLock.stop();
+    if (activeNotification && isNeeded) wakeLock.startResource(() => keepAwake.setEnabled(true));
+    else wakeLock.stopResource();
   }
 
   function handleStartSettled(): void {
@@ -78,8 +78,8 @@ export function createDeviceResources(
   function refreshResources(): void {
     const notification = activeNotification;
     if (notification === null) return;
-    service.start(() => recordingService.start(notification));
-    location.start(() => locationSource.startUpdates(positionTracker.addFix));
+    service.startResource(() => recordingService.start(notification));
+    location.startResource(() => locationSource.startUpdates(positionTracker.addFix));
     updateWakeLock();
   }
 
@@ -91,7 +91,7 @@ export function createDeviceResources(
     refreshResources,
     releaseResources() {
       activeNotification = null;
-      for (const resource of [service, location, wakeLock]) resource.stop();
+      for (const resource of [service, location, wakeLock]) resource.stopResource();
     },
     areAcquired: () => activeNotification !== null,
     getPosition: positionTracker.getPosition,

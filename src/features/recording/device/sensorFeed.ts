@@ -2,7 +2,7 @@ import { isValidPressure } from "@/features/tracking/pressure";
 import { MAX_SAMPLE_INTERVAL_MS, type Reading } from "@/features/tracking/sampler";
 import type { Unsubscribe } from "@/lib/emitter";
 
-import type { RecordingServices } from "./types";
+import type { RecordingServices } from "../types";
 
 interface SensorFeedHandlers {
   onReading: (reading: Reading) => void;

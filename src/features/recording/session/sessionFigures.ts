@@ -4,7 +4,7 @@ import type { TrackingState } from "@/features/tracking/trackerTypes";
 import type { ProfilePoint, Sample } from "@/features/tracking/types";
 
 import { createLiveProfile } from "./liveProfile";
-import type { RecordingHeader, SessionSnapshot } from "./types";
+import type { RecordingHeader, SessionSnapshot } from "../types";
 
 const PROFILE_INTERVAL_MS = 5000;
 

@@ -4,7 +4,7 @@ import type { Sample } from "@/features/tracking/types";
 
 import { createRecordingSession, type RecordingSession } from "./recordingSession";
 import { hasPosition, type PositionedSample } from "./sessionFigures";
-import type { InterruptedRecording, RecordingDependencies } from "./types";
+import type { InterruptedRecording, RecordingDependencies } from "../types";
 
 /** Samples replayed between two database reads, which free the JavaScript thread without a timer. */
 const BATCH_SIZE = 250;

@@ -5,7 +5,7 @@ import type { Climb, DetectionSettings } from "@/features/tracking/types";
 import { ROUTE_TYPE_LABELS } from "@/lib/labels";
 
 import { createRecordingSession, type RecordingSession } from "./recordingSession";
-import type { RecordingDependencies, StartRequest } from "./types";
+import type { RecordingDependencies, StartRequest } from "../types";
 
 function selectDetectionSettings(settings: Settings): DetectionSettings {
   return {

@@ -2,7 +2,7 @@ import { subscribeToButtonPresses } from "@/features/triggers/buttonPresses";
 import type { Unsubscribe } from "@/lib/emitter";
 import type { TriggerSource } from "@/services/triggers/triggerSource";
 
-import type { RecordingCommands } from "./types";
+import type { RecordingCommands } from "../types";
 
 interface ButtonBinding {
   /** While it is disabled, the buttons keep their usual function. */

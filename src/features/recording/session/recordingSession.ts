@@ -8,7 +8,7 @@ import {
   hasPosition,
   type PositionedSample,
 } from "./sessionFigures";
-import type { AdjustableSetup, RecordingHeader, SessionSnapshot } from "./types";
+import type { AdjustableSetup, RecordingHeader, SessionSnapshot } from "../types";
 
 /** A mark this soon after another is a repeated tap. */
 const MIN_MARK_INTERVAL_MS = 3000;
@@ -102,7 +102,7 @@ export function createRecordingSession(origin: SessionOrigin): RecordingSession 
       if (bodyKg !== header.climb.bodyKg) updateClimb({ bodyKg });
     },
     getHeader: () => header,
-    getSegments: tracker.finish,
+    getSegments: tracker.getFinalSegments,
     getSnapshot(nowEpochMs, isSensorSilent) {
       const state = tracker.getState();
       const isIdle = isPaused() || isSensorSilent;

@@ -1,8 +1,8 @@
 import type { Climb } from "@/features/tracking/types";
 import type { RecordingNotification } from "@/services/recordingService/recordingService";
 
-import { formatRecordingSummary } from "./snapshotText";
-import type { RecordingDependencies, RecordingSnapshot } from "./types";
+import { formatRecordingSummary } from "../snapshotText";
+import type { RecordingDependencies, RecordingSnapshot } from "../types";
 
 export function createInitialNotification(climb: Climb): RecordingNotification {
   return { title: climb.name, text: "Recording" };
