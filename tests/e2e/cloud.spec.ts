@@ -13,6 +13,12 @@ import { expect, openApp, openClimb, openTab, pressButton, test } from "./suppor
 
 const getFigures = (page) => page.getByRole("group", { name: /^(Height|Duration|Calories):/ });
 
+async function createShareCode(page) {
+  await pressButton(page, "Share");
+  await pressButton(page, /^Create a share code/);
+  return page.getByRole("group", { name: /^Share code/ }).innerText();
+}
+
 async function importShareCode(page, shareCode) {
   await openApp(page);
   await openTab(page, "Climbs");
@@ -30,9 +36,7 @@ test("a share code opens on a partner's phone until its owner stops sharing", as
   await openClimb(page, "Raven Slab");
   await expect(getFigures(page)).toHaveCount(3);
   const expectedFigures = await getFigures(page).allTextContents();
-  await pressButton(page, "Share");
-  await pressButton(page, /^Create a share code/);
-  const shareCode = await page.getByRole("group", { name: /^Share code/ }).innerText();
+  const shareCode = await createShareCode(page);
 
   await importShareCode(otherPage, shareCode.toLowerCase());
   await expect(otherPage.getByText("Shared with you")).toBeVisible();
@@ -55,6 +59,21 @@ test("the account code restores each saved climb on a new phone", async ({ page,
   await openClimb(otherPage, "Raven Slab");
   await expect(getFigures(otherPage)).toHaveCount(3);
   await expect(getFigures(otherPage)).toHaveText(await getFigures(page).allTextContents());
+});
+
+test("a new phone stops a share code that the old phone made", async ({ page, otherPage }) => {
+  const accountCode = await saveFirstClimb(page, "Pine Creek");
+  const shareCode = await createShareCode(page);
+  await openApp(otherPage);
+  await restoreAccount(otherPage, accountCode);
+
+  await openCloudAccount(otherPage);
+  await pressButton(otherPage, /^Stop all share codes/);
+  await pressButton(otherPage, "Stop sharing");
+  await expect(otherPage.getByText("Your share codes no longer work")).toBeVisible();
+
+  await importShareCode(otherPage, shareCode);
+  await expect(otherPage.getByText("No climb has this code")).toBeVisible();
 });
 
 test("an offline deletion reaches the cloud at the next launch, and spares the other phone", async ({

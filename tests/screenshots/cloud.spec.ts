@@ -47,6 +47,13 @@ test("saving to the cloud", async ({ page }) => {
 
   await openCloudAccount(page);
   await captureScreen(page, "cloud-account-offline");
+  await pressButton(page, "Save all to cloud");
+  await captureWithText(page, "Save 3 climbs to the cloud?", "cloud-save-all");
+  await pressButton(page, "Cancel");
+  await pressButton(page, /^Stop all share codes/);
+  await pressButton(page, "Stop sharing");
+  await captureWithText(page, /^The codes may still work/, "cloud-stop-all-failed");
+  await pressButton(page, "Cancel");
   await reconnectApi(page);
   const json = { code: "unauthorized", message: "unknown key" };
   await page.route(isApiUrl, (route) => route.fulfill({ status: 401, json }));

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { CloudError } from "@/services/cloud/cloudError";
 import { failDatabaseWrites } from "@tests/support/testDatabase";
 
@@ -113,4 +115,30 @@ test("an upload stays pending while the phone's storage is full", async () => {
   await phone.syncClimbs();
 
   expect(phone.getStatus()).toBe("notSynced");
+});
+
+describe("a queue of five uploads that time out", () => {
+  let slowPhone;
+  let climbIds;
+
+  beforeEach(async () => {
+    climbIds = Array.from({ length: 5 }, () => randomUUID());
+    slowPhone = await createPhone({ records: climbIds.map((id) => buildRecord({ id })) });
+    slowPhone.cloudClient.isOffline = true;
+    await slowPhone.saveClimbs(climbIds);
+    await slowPhone.syncClimbs();
+    slowPhone.cloudClient.isOffline = false;
+    jest.spyOn(slowPhone.cloudClient, "uploadClimb").mockRejectedValue(new CloudError("timeout"));
+    await slowPhone.syncClimbs();
+  });
+
+  test("ends its sync after three", () => {
+    expect(slowPhone.cloudClient.uploadClimb).toHaveBeenCalledTimes(3);
+  });
+
+  test("attempts the other two in the next sync", async () => {
+    await slowPhone.syncClimbs();
+    const attemptedIds = slowPhone.cloudClient.uploadClimb.mock.calls.map(([, id]) => id);
+    expect(new Set(attemptedIds)).toEqual(new Set(climbIds));
+  });
 });

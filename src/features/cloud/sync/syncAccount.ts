@@ -16,17 +16,17 @@ export const EMPTY_SYNC_RESULT: SyncResult = { cloudClimbs: [], itemErrors: new 
 /** Sends no request while the phone has no account. */
 export async function syncAccount(
   dependencies: CloudDependencies,
-  onUploadSettled: () => Promise<void>,
+  onUploaded: () => Promise<void>,
 ): Promise<SyncResult> {
   const { database } = dependencies;
   const account = await database.runTransaction(findAccount);
   if (account === null) return EMPTY_SYNC_RESULT;
   const session = await openSession(dependencies, account);
 
-  let result = await runSyncPass(session, onUploadSettled);
+  let result = await runSyncPass(session, onUploaded);
   for (let passCount = 1; passCount < MAX_PASS_COUNT; passCount++) {
     if (!(await database.runTransaction((transaction) => hasNewWork(transaction, result)))) break;
-    result = await runSyncPass(session, onUploadSettled);
+    result = await runSyncPass(session, onUploaded);
   }
   return result;
 }

@@ -1,3 +1,5 @@
+import { sort } from "d3-array";
+
 import type { Transaction } from "@/db/database";
 import type { CloudClimb } from "@/services/cloud/cloudClient";
 import { hasCloudErrorCode } from "@/services/cloud/cloudError";
@@ -17,6 +19,9 @@ import { pullClimb } from "./pullClimb";
 import { listKnownEtags } from "./syncQueue";
 import { uploadClimb } from "./uploadClimb";
 
+/** After this many uploads fail in one pass, the rest of a long queue would only waste data. */
+const MAX_FAILED_UPLOAD_COUNT = 3;
+
 export interface SyncResult {
   /** The account's climbs at the start of the pass, less those that it deleted. */
   cloudClimbs: readonly CloudClimb[];
@@ -32,7 +37,7 @@ export function isSessionError(error: unknown): boolean {
 /** Lists the account's climbs, then sends each pending change and pulls each changed climb. */
 export async function runSyncPass(
   session: CloudSession,
-  onUploadSettled: () => Promise<void>,
+  onUploaded: () => Promise<void>,
 ): Promise<SyncResult> {
   const { clock, cloudClient, database, key } = session;
   const listing = await cloudClient.listClimbs(key);
@@ -56,13 +61,25 @@ export async function runSyncPass(
   }
 
   await database.runTransaction((transaction) => linkClimbs(transaction, cloudClimbs));
-  for (const state of await database.runTransaction(listSyncStates)) {
+  const states = await database.runTransaction(listSyncStates);
+  const uploadErrors: unknown[] = [];
+  // Uploads that have failed before go last, so that they don't block the others.
+  for (const state of sort(states, ({ unconfirmedEtags }) => unconfirmedEtags.length)) {
+    const { climbId, isUploadPending } = state;
     // After a deletion with an unknown outcome, the listing is unreliable for that climb.
-    if (itemErrors.has(state.climbId)) continue;
-    await syncClimb(session, state, cloudClimbs.get(state.climbId)).catch((error) =>
-      recordError(state.climbId, error),
-    );
-    if (state.isUploadPending) await onUploadSettled();
+    if (itemErrors.has(climbId)) continue;
+    if (isUploadPending && uploadErrors.length === MAX_FAILED_UPLOAD_COUNT) {
+      recordError(climbId, uploadErrors.at(-1));
+      continue;
+    }
+    try {
+      await syncClimb(session, state, cloudClimbs.get(climbId));
+      if (isUploadPending) await onUploaded();
+    } catch (error) {
+      recordError(climbId, error);
+      const isCapacityError = hasCloudErrorCode(error, "timeout", "quotaExceeded", "serverError");
+      if (isUploadPending && isCapacityError) uploadErrors.push(error);
+    }
   }
   return { cloudClimbs: [...cloudClimbs.values()], itemErrors };
 }

@@ -26,7 +26,7 @@ export function SyncSummary(): ReactNode {
     <>
       <RowGroup
         title="Your climbs"
-        caption="Only synced climbs reach a new phone, and settings don't. To take a partner's climb along, save a copy of it first."
+        caption="A new phone gets only the synced climbs, not your settings. To take a partner's climb along, save a copy of it first."
       >
         <Row icon="cloud" label="Synced" value={formatCount(syncedCount, "climb")} />
         {pendingCount > 0 && (
