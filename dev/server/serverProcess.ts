@@ -48,10 +48,10 @@ export async function startServerProcess(
     });
   });
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     child.kill("SIGTERM");
     await closed;
   }
 
-  return { url, exited, stop };
+  return { url, exited, stop: stopServer };
 }
