@@ -1,8 +1,12 @@
 import type { ReactNode } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { colors, fontFamilies, geometry, typeScale } from "@/lib/theme";
+
+/** Keeps a toast clear of the Back button and the other controls of a header. */
+const HEADER_OFFSET = 64;
 
 const TOAST_STYLES = {
   style: { backgroundColor: colors.selected, borderRadius: geometry.radius },
@@ -27,5 +31,13 @@ const TOAST_ICONS = {
 };
 
 export function ToastHost(): ReactNode {
-  return <Toaster theme="dark" toastOptions={TOAST_STYLES} icons={TOAST_ICONS} />;
+  const insets = useSafeAreaInsets();
+  return (
+    <Toaster
+      offset={insets.top + HEADER_OFFSET}
+      theme="dark"
+      toastOptions={TOAST_STYLES}
+      icons={TOAST_ICONS}
+    />
+  );
 }

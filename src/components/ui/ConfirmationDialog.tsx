@@ -1,6 +1,7 @@
 import * as AlertDialog from "@rn-primitives/alert-dialog";
 import { useId, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "./Button";
 import { Overlay } from "./Overlay";
@@ -31,13 +32,18 @@ export function ConfirmationDialog({
   onCancel,
   children,
 }: ConfirmationDialogProps): ReactNode {
+  const insets = useSafeAreaInsets();
   // The portal host has no keys, so an overlay would inherit the state of the one that it replaces.
   const portalKey = useId();
   return (
     <Overlay>
       <AlertDialog.Root open onOpenChange={onCancel} className="absolute">
         <AlertDialog.Portal>
-          <View key={portalKey} className="absolute inset-0 bg-background/80">
+          <View
+            key={portalKey}
+            className="absolute inset-0 bg-background/80"
+            style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+          >
             <ScrollView
               contentContainerClassName="grow justify-center p-5"
               keyboardShouldPersistTaps="handled"
