@@ -18,7 +18,6 @@ import { SelectionControls } from "./SelectionControls";
 import { TrimPanel } from "./TrimPanel";
 import { WholeClimbControls } from "./WholeClimbControls";
 import { moveOrphanedAnnotationsToNote } from "../edits/annotationEdits";
-import { updateClimb } from "../edits/climbEdits";
 import { useClimbEditor } from "../hooks/useClimbEditor";
 
 export function ClimbEditorView({ storedRecord }: { storedRecord: ClimbRecord }): ReactNode {
@@ -32,12 +31,8 @@ export function ClimbEditorView({ storedRecord }: { storedRecord: ClimbRecord })
   }, [isSaved, navigation]);
 
   // A cloud sync can store another phone's revision while the editor is open.
-  const { revision } = storedRecord.climb;
-  const isOutdated = revision !== editor.record.climb.revision && !isPending && !isSaved;
-
-  function saveDraft(): void {
-    saveRevision(moveOrphanedAnnotationsToNote(updateClimb(editor.record, { revision })));
-  }
+  const isOutdated =
+    storedRecord.climb.revision !== editor.record.climb.revision && !isPending && !isSaved;
 
   const undoButton = (
     <Button
@@ -55,8 +50,8 @@ export function ClimbEditorView({ storedRecord }: { storedRecord: ClimbRecord })
       {isOutdated && (
         <Notice
           severity="warning"
-          title="This climb just changed on another phone"
-          message="Save replaces those changes with yours. Close to keep them."
+          title="Changed on another phone"
+          message="Save keeps both versions."
         />
       )}
       <DraftTotals timeline={editor.timeline} />
@@ -64,7 +59,7 @@ export function ClimbEditorView({ storedRecord }: { storedRecord: ClimbRecord })
         label="Save"
         disabled={!editor.hasEdits}
         isBusy={isPending || isSaved}
-        onPress={saveDraft}
+        onPress={() => saveRevision(moveOrphanedAnnotationsToNote(editor.record))}
       />
     </>
   );

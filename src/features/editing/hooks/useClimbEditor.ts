@@ -28,6 +28,11 @@ export function useClimbEditor(storedRecord: ClimbRecord): ClimbEditor {
   // A time, unlike an index or a pitch number, identifies the same moment after any edit.
   const [selectedT, selectTime] = useState(() => findFirstMovementTime(storedRecord));
 
+  // A draft without edits follows the stored climb, which a sync can replace.
+  if (history.previous === null && history.record !== storedRecord) {
+    setHistory({ record: storedRecord, previous: null });
+  }
+
   const { record } = history;
   const timeline = useMemo(() => createClimbTimeline(record), [record]);
   const targets = useMemo(() => listEditTargets(timeline, level), [timeline, level]);

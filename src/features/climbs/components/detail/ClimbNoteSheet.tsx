@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
 import { FormTextField } from "@/components/common/FormFields";
@@ -16,6 +16,8 @@ interface ClimbNoteSheetProps {
 }
 
 export function ClimbNoteSheet({ record, onClose }: ClimbNoteSheetProps): ReactNode {
+  // A sync can replace `record`. Saving onto the new one could overwrite the other phone's text.
+  const [initialRecord] = useState(record);
   const revisionSave = useRevisionSave();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(climbNoteSchema),
@@ -23,7 +25,8 @@ export function ClimbNoteSheet({ record, onClose }: ClimbNoteSheetProps): ReactN
   });
   const submitForm = handleSubmit(({ note }) => {
     if (!formState.isDirty) return onClose();
-    revisionSave.mutate({ ...record, climb: { ...record.climb, note } }, { onSuccess: onClose });
+    const climb = { ...initialRecord.climb, note };
+    revisionSave.mutate({ ...initialRecord, climb }, { onSuccess: onClose });
   });
 
   return (

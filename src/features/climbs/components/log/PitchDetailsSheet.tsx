@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 
 import { FormTextField } from "@/components/common/FormFields";
@@ -27,6 +27,8 @@ interface PitchDetailsSheetProps {
 }
 
 export function PitchDetailsSheet({ record, pitch, onClose }: PitchDetailsSheetProps): ReactNode {
+  // A sync can replace `record`. `pitch` belongs to the initial one.
+  const [initialRecord] = useState(record);
   const revisionSave = useRevisionSave();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(pitchDetailsSchema),
@@ -34,8 +36,8 @@ export function PitchDetailsSheet({ record, pitch, onClose }: PitchDetailsSheetP
   });
   const submitForm = handleSubmit((details) => {
     if (!formState.isDirty) return onClose();
-    const climb = setPitchAnnotation(record.climb, pitch, details);
-    revisionSave.mutate({ ...record, climb }, { onSuccess: onClose });
+    const climb = setPitchAnnotation(initialRecord.climb, pitch, details);
+    revisionSave.mutate({ ...initialRecord, climb }, { onSuccess: onClose });
   });
 
   return (
