@@ -6,7 +6,7 @@ import { convertFromMetric, convertToMetric, LENGTH_UNITS, type UnitSystem } fro
 
 import type { AxisTick, ChartLayout } from "./chartLayout";
 import { decimateHeights } from "./decimateHeights";
-import { calculateHeightDomain } from "./heightDomain";
+import { calculateHeightDomain, getOriginHeight } from "./heightDomain";
 import { createSeries, SERIES_LABELS, type SeriesName } from "./secondarySeries";
 import { createAreaPath, createStatePaths, projectProfile, type StatePaths } from "./svgPaths";
 import { createTimeTicks } from "./timeTicks";
@@ -45,23 +45,25 @@ interface ChartInput {
   layout: ChartLayout;
   units: UnitSystem;
   seriesNames: readonly SeriesName[];
+  /** The labels of the time and height axes count from this moment. Defaults to 0. */
+  originT?: number;
 }
 
 /** Computes one redraw. Its cost follows the width of the plot, not the sample count. */
 export function createChartGeometry(input: ChartInput): ChartGeometry {
-  const { layout, seriesNames } = input;
+  const { layout, seriesNames, originT = 0 } = input;
   const heightBottom = layout.plot.top + layout.plot.height - seriesNames.length * SUBPLOT_HEIGHT;
   return {
     height: createHeightGeometry(input, heightBottom),
     subplots: seriesNames.map((name, index) =>
       createSubplotGeometry(input, name, heightBottom + (index + 1) * SUBPLOT_HEIGHT),
     ),
-    timeTicks: createTimeTicks(layout),
+    timeTicks: createTimeTicks(layout, originT),
   };
 }
 
 function createHeightGeometry(
-  { timeline, layout, units }: ChartInput,
+  { timeline, layout, units, originT = 0 }: ChartInput,
   bottom: number,
 ): HeightGeometry {
   const { plot, visibleSpan, toX } = layout;
@@ -71,10 +73,14 @@ function createHeightGeometry(
   const points = projectProfile(profile, toX, toY);
 
   const unit = LENGTH_UNITS[units];
+  const originM = getOriginHeight(timeline, originT);
   const ticks = scaleLinear()
-    .domain(domainM.map((heightM) => convertFromMetric(heightM, unit)))
+    .domain(domainM.map((heightM) => convertFromMetric(heightM - originM, unit)))
     .ticks((bottom - plot.top) / HEIGHT_TICK_SPACING)
-    .map((value) => ({ position: toY(convertToMetric(value, unit)), label: formatNumber(value) }));
+    .map((value) => ({
+      position: toY(originM + convertToMetric(value, unit)),
+      label: formatNumber(value),
+    }));
   return { paths: createStatePaths(points), areaPath: createAreaPath(points, bottom), ticks, toY };
 }
 

@@ -7,7 +7,7 @@ import { formatLengthValue } from "@/lib/formatNumber";
 import { typeScale } from "@/lib/theme";
 import type { UnitSystem } from "@/lib/units";
 
-import { findHeightRange } from "./heightDomain";
+import { findHeightRange, getOriginHeight } from "./heightDomain";
 
 /** IBM Plex Mono advances by 0.6 em. */
 export const AXIS_CHARACTER_WIDTH = typeScale.label.fontSize * 0.6;
@@ -40,10 +40,14 @@ export interface AxisTick {
 }
 
 /** Fits the widest height label of the whole climb, so that zooming never moves the plot. */
-export function calculateAxisWidth(timeline: ClimbTimeline, units: UnitSystem): number {
+export function calculateAxisWidth(
+  timeline: ClimbTimeline,
+  units: UnitSystem,
+  originT = 0,
+): number {
   const characterCount = max(
     findHeightRange(timeline),
-    (heightM) => formatLengthValue(heightM, units).length,
+    (heightM) => formatLengthValue(heightM - getOriginHeight(timeline, originT), units).length,
   );
   const labelWidth = Math.max(characterCount ?? 0, MIN_AXIS_CHARACTER_COUNT) * AXIS_CHARACTER_WIDTH;
   return Math.ceil(labelWidth) + AXIS_LABEL_GAP;

@@ -2,10 +2,10 @@ import { bisector } from "d3-array";
 
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
+import { findDominantSegment, listRecordedSpans } from "@/features/tracking/timeline/segmentSpans";
 import type { ProfilePoint, Sample } from "@/features/tracking/types";
 
 import { findHeightExtremes } from "./heightIndex";
-import { findDominantSegment, listRecordedSpans } from "./segmentSpans";
 
 const sampleBisector = bisector((sample: Sample, t: number) => sample.t - t);
 

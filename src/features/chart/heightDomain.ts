@@ -22,6 +22,11 @@ export function findHeightRange(timeline: ClimbTimeline): [number, number] {
   return getHeightExtent(decimateHeights(timeline, span, RANGE_BUCKET_COUNT));
 }
 
+/** Returns the height that is labelled 0 on axes that count from `originT`. */
+export function getOriginHeight(timeline: ClimbTimeline, originT: number): number {
+  return originT > 0 ? timeline.getHeightAt(originT) : 0;
+}
+
 function getHeightExtent(points: readonly ProfilePoint[]): [number, number] {
   const [lowestM = 0, highestM = 0] = extent(points, (point) => point.heightM);
   return [lowestM, highestM];

@@ -3,11 +3,11 @@ import { max } from "d3-array";
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import { INPUT_RANGES } from "@/features/tracking/limits";
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
+import { findDominantSegment } from "@/features/tracking/timeline/segmentSpans";
 import type { SegmentType } from "@/features/tracking/types";
 import { convertFromMetric, SPEED_UNITS, type UnitSystem } from "@/lib/units";
 
 import { splitIntoBuckets } from "./decimateHeights";
-import { findDominantSegment } from "./segmentSpans";
 import { getDuration } from "./visibleSpan";
 
 export const SERIES_NAMES = ["speed", "slope"] as const;

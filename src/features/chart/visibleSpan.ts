@@ -11,7 +11,7 @@ export function getTimeAtFraction(span: TimeSpan, fraction: number): number {
   return Math.round(span.startT + clamp(fraction, 0, 1) * getDuration(span));
 }
 
-export function containsTime({ startT, endT }: TimeSpan, t: number): boolean {
+export function isTimeVisible({ startT, endT }: TimeSpan, t: number): boolean {
   return t >= startT && t <= endT;
 }
 

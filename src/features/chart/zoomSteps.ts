@@ -1,5 +1,5 @@
 import type { ChartZoom } from "./hooks/useChartZoom";
-import { containsTime, getDuration } from "./visibleSpan";
+import { getDuration, isTimeVisible } from "./visibleSpan";
 
 const STEP_FACTORS = { in: 2, out: 0.5 };
 
@@ -10,7 +10,7 @@ export function stepZoom(
   anchorT: number | null,
 ): void {
   const anchorFraction =
-    anchorT !== null && containsTime(visibleSpan, anchorT)
+    anchorT !== null && isTimeVisible(visibleSpan, anchorT)
       ? (anchorT - visibleSpan.startT) / getDuration(visibleSpan)
       : 0.5;
   zoomBy(STEP_FACTORS[direction], anchorFraction);

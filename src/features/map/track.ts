@@ -1,8 +1,8 @@
 import { bisector, extent } from "d3-array";
 
-import { findDominantSegment } from "@/features/chart/segmentSpans";
 import { splitIntoStateRuns } from "@/features/chart/stateRuns";
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
+import { findDominantSegment } from "@/features/tracking/timeline/segmentSpans";
 import type { Track, TrackPoint } from "@/services/map/trackMap";
 
 import { thinFixes } from "./thinFixes";

@@ -68,6 +68,28 @@ describe("the chart of Climb detail", () => {
     expect(getChart()).toHaveAccessibilityValue({ now: 1100 });
   });
 
+  it("moves the cursor of a zoomed chart with a drag after a long press", async () => {
+    await openChart();
+    await pressButton("Zoom in");
+
+    await fireGesture("chart-long-press-drag", [{ x: 20 }, { x: 60 }, { x: 220 }]);
+
+    expect(getChart()).toHaveAccessibilityValue({ now: 1650 });
+  });
+
+  it("pans with two fingers", async () => {
+    await openChart();
+    await pressButton("Zoom in");
+
+    await fireGesture(
+      "chart-two-finger-drag",
+      [0, -10, -22].map((translationX) => ({ translationX })),
+    );
+
+    await tapChart(0);
+    expect(getChart()).toHaveAccessibilityValue({ now: 660 });
+  });
+
   it("shows the whole climb again after Reset zoom", async () => {
     await openChart();
     await pressButton("Zoom in");

@@ -4,11 +4,11 @@ import { createClimbTimeline } from "@/features/tracking/timeline/climbTimeline"
 import { buildSegmentedRecord, TWO_PITCH_DAY } from "@tests/features/tracking/buildSegmentedRecord";
 
 /** The plot runs from x = 0 to 300. Without subplots, its heights run from y = 108 up to 8. */
-function drawChart(steps, { span, units = "metric", seriesNames = [], climb } = {}) {
+function drawChart(steps, { span, units = "metric", seriesNames = [], originT, climb } = {}) {
   const timeline = createClimbTimeline(buildSegmentedRecord(steps, { slopeDeg: 90, ...climb }));
   const size = { width: 308, height: 130 + 68 * seriesNames.length };
   const layout = createChartLayout(size, 0, span ?? { startT: 0, endT: timeline.endT });
-  return createChartGeometry({ timeline, layout, units, seriesNames });
+  return createChartGeometry({ timeline, layout, units, seriesNames, originT });
 }
 
 function listLabels(ticks) {
@@ -96,6 +96,25 @@ describe("the time axis", () => {
     const span = { startT: startS * 1000, endT: endS * 1000 };
 
     expect(listLabels(drawChart([], { span }).timeTicks)).toEqual(expected);
+  });
+});
+
+describe("an origin after the start", () => {
+  const steps = [["P1", 1800, 30]];
+
+  it("is 0 on the time axis", () => {
+    expect(drawChart(steps, { originT: 660_000 }).timeTicks.slice(0, 3)).toEqual([
+      { position: expect.closeTo(10), label: "−0h10" },
+      { position: expect.closeTo(60), label: "−0h05" },
+      { position: expect.closeTo(110), label: "0h00" },
+    ]);
+  });
+
+  it("is 0 on the height axis", () => {
+    expect(drawChart(steps, { originT: 900_000 }).height.ticks).toContainEqual({
+      position: 58,
+      label: "0",
+    });
   });
 });
 

@@ -1,5 +1,4 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
 import {
   fireAccessibilityAction,
@@ -9,6 +8,7 @@ import {
 } from "@tests/features/chart/viewEvents";
 import { buildTrackedRecord, getNorthboundPosition } from "@tests/features/map/buildTrackedRecord";
 import { buildSegmentedRecord, TWO_PITCH_DAY } from "@tests/features/tracking/buildSegmentedRecord";
+import { setAppState } from "@tests/support/appState";
 import {
   flushUpdates,
   openTab,
@@ -81,9 +81,9 @@ describe("Replay", () => {
   it("pauses when the app moves to the background", async () => {
     await openReplay();
     await playFor(1000);
-    const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
 
-    await act(() => handleAppStateChange("background"));
+    await setAppState("background");
+    await setAppState("active");
 
     expect(screen.getByRole("button", { name: "Play" })).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 import { colors } from "@/lib/theme";
 
 import type { ChartLayout } from "../chartLayout";
-import { containsTime } from "../visibleSpan";
+import { isTimeVisible } from "../visibleSpan";
 import { PositionMarker } from "./PositionMarker";
 
 interface ChartCursorProps {
@@ -18,7 +18,7 @@ interface ChartCursorProps {
 
 export function ChartCursor({ timeline, t, layout, toY }: ChartCursorProps): ReactNode {
   const { plot, visibleSpan, toX } = layout;
-  if (!containsTime(visibleSpan, t)) return null;
+  if (!isTimeVisible(visibleSpan, t)) return null;
   const x = toX(t);
   const segment = timeline.findSegmentAt(t);
   return (

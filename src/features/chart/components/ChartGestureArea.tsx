@@ -43,6 +43,7 @@ export const ChartGestureArea = memo(function ChartGestureArea({
   const twoFingerDrag = usePanGesture({
     runOnJS: true,
     disableReanimated: true,
+    testID: "chart-two-finger-drag",
     minPointers: 2,
     averageTouches: true,
     onUpdate: panChart,
@@ -60,6 +61,7 @@ export const ChartGestureArea = memo(function ChartGestureArea({
   const longPressDrag = usePanGesture({
     runOnJS: true,
     disableReanimated: true,
+    testID: "chart-long-press-drag",
     maxPointers: 1,
     activateAfterLongPress: LONG_PRESS_DURATION_MS,
     onActivate: selectTime,

@@ -26,6 +26,8 @@ interface ClimbChartProps {
   height: number;
   /** The series to plot below the height. */
   seriesNames?: readonly SeriesName[];
+  /** The axis labels count from this moment. Every other time is one of `timeline`. */
+  originT?: number;
   cursorT?: number | null;
   /** Dims the plot after `cursorT`. */
   isFutureDimmed?: boolean;
@@ -60,6 +62,7 @@ function ChartLayers({
   width,
   height,
   seriesNames = NO_SERIES,
+  originT,
   cursorT = null,
   isFutureDimmed = false,
   highlightedSpan,
@@ -69,14 +72,17 @@ function ChartLayers({
   const { units } = useSettings();
   const { visibleSpan } = zoom;
   const size = useMemo(() => ({ width, height }), [width, height]);
-  const axisWidth = useMemo(() => calculateAxisWidth(timeline, units), [timeline, units]);
+  const axisWidth = useMemo(
+    () => calculateAxisWidth(timeline, units, originT),
+    [timeline, units, originT],
+  );
   const layout = useMemo(
     () => createChartLayout(size, axisWidth, visibleSpan),
     [size, axisWidth, visibleSpan],
   );
   const geometry = useMemo(
-    () => createChartGeometry({ timeline, layout, units, seriesNames }),
-    [timeline, layout, units, seriesNames],
+    () => createChartGeometry({ timeline, layout, units, seriesNames, originT }),
+    [timeline, layout, units, seriesNames, originT],
   );
   useAutoPan(
     zoom,

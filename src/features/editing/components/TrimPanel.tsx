@@ -18,7 +18,7 @@ import type { SelectionProps } from "./props";
 import { SpanHandles } from "./SpanHandles";
 import { SpanSheet } from "./SpanSheet";
 
-/** Charts the whole recording, so its times are recorded times. */
+/** Charts the whole recording, in recorded time. Only the axes count from the trimmed start. */
 export function TrimPanel({ editor, selection }: SelectionProps): ReactNode {
   const { record } = editor;
   const timeline = useMemo(() => createClimbTimeline(removeTrim(record)), [record]);
@@ -62,6 +62,7 @@ export function TrimPanel({ editor, selection }: SelectionProps): ReactNode {
         timeline={timeline}
         zoom={zoom}
         height={chartHeight}
+        originT={editor.timeline.toRecordedTime(0)}
         highlightedSpan={selection.target}
         onSelectTime={editor.selectTime}
         renderOverlay={(layout) => (

@@ -1,8 +1,9 @@
-import { greatest, pairs } from "d3-array";
+import { pairs } from "d3-array";
 
 import type { TimeSpan } from "../figures/logEntries";
-import type { ProfilePoint, Segment, SegmentType } from "../types";
+import type { ProfilePoint, Segment } from "../types";
 import type { ClimbTimeline } from "./climbTimeline";
+import { findDominantSegment } from "./segmentSpans";
 
 // Two points for each bucket, two for each gap and the two ends make at most 150 points.
 const BUCKET_COUNT = 64;
@@ -23,11 +24,11 @@ export function createHeightProfile(timeline: ClimbTimeline): ProfilePoint[] {
 
   return times.map((t, index) => {
     const endT = times[index + 1];
-    const type =
+    const segment =
       endT === undefined
-        ? (timeline.findSegmentAt(t)?.type ?? null)
-        : findDominantType(timeline, { startT: t, endT });
-    return { t, heightM: timeline.getHeightAt(t), type };
+        ? timeline.findSegmentAt(t)
+        : findDominantSegment(timeline.segments, { startT: t, endT });
+    return { t, heightM: timeline.getHeightAt(t), type: segment?.type ?? null };
   });
 }
 
@@ -54,15 +55,4 @@ function findExtremeTimes(timeline: ClimbTimeline): number[] {
     times.push(getSampleTime(lowest.index), getSampleTime(highest.index));
   }
   return times;
-}
-
-/** Returns the type of the segment with the largest height change inside `span`; null in a gap. */
-function findDominantType(timeline: ClimbTimeline, span: TimeSpan): SegmentType | null {
-  const { segments, getHeightAt } = timeline;
-  const dominant = greatest(
-    segments.filter(({ startT, endT }) => endT > span.startT && startT < span.endT),
-    ({ startT, endT }) =>
-      Math.abs(getHeightAt(Math.min(endT, span.endT)) - getHeightAt(Math.max(startT, span.startT))),
-  );
-  return dominant?.type ?? null;
 }

@@ -1,7 +1,7 @@
 import { bisector, greatest } from "d3-array";
 
-import { calculateOverlap, type TimeSpan } from "@/features/tracking/figures/logEntries";
-import type { Segment } from "@/features/tracking/types";
+import { calculateOverlap, type TimeSpan } from "../figures/logEntries";
+import type { Segment } from "../types";
 
 const endBisector = bisector((segment: Segment, t: number) => segment.endT - t);
 
