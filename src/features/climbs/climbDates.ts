@@ -5,7 +5,7 @@ import { DATE_PATTERNS, formatLocalDate } from "@/lib/formatDate";
 
 import type { ClimbOverview } from "./types";
 
-interface CalendarDate {
+export interface CalendarDate {
   year: number;
   /** 0 is January. */
   monthIndex: number;

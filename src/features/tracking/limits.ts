@@ -9,7 +9,7 @@ export const INPUT_RANGES = {
 } as const;
 
 export const MAX_NAME_LENGTH = 60;
-export const MAX_GRADE_LENGTH = 16;
+export const MAX_GRADE_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 2000;
 
 /** 72 hours at one sample a second. The recorder finishes a climb at this count. */

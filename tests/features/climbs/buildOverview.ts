@@ -3,5 +3,5 @@ import { buildSegmentedRecord } from "@tests/features/tracking/buildSegmentedRec
 
 export function buildOverview(climbOverrides, steps = [["P1", 10, 10]]) {
   const record = buildSegmentedRecord(steps, { utcOffsetMin: 0, ...climbOverrides });
-  return { climb: record.climb, ...summarizeClimb(record) };
+  return { climb: record.climb, summary: summarizeClimb(record).summary };
 }

@@ -24,6 +24,12 @@ test("opens on the current year", async () => {
   expect(screen.getByLabelText("January: 38 m")).toBeOnTheScreen();
 });
 
+test("omits the months that haven't begun", async () => {
+  await openLogbook();
+
+  expect(screen.queryByLabelText(/^February/)).toBeNull();
+});
+
 test("shows an earlier year on request", async () => {
   await openLogbook();
 

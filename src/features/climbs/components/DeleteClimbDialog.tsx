@@ -26,7 +26,7 @@ export function DeleteClimbDialog({
   return (
     <ConfirmationDialog
       title="Delete this climb?"
-      message={`“${climb.name}” will be removed from this phone. You can't undo this.`}
+      message={`“${climb.name.replace(/\s+/g, " ")}” will be removed from this phone. You can't undo this.`}
       confirmLabel="Delete"
       isDestructive
       isBusy={deletion.isPending}

@@ -1,4 +1,4 @@
-import { desc, eq, type SQL } from "drizzle-orm";
+import { desc, eq, sql, type SQL } from "drizzle-orm";
 
 import type { Transaction } from "@/db/database";
 import { climbsTable, summariesTable } from "@/db/schema/climbs";
@@ -12,7 +12,7 @@ function selectOverviews(transaction: Transaction, condition?: SQL): Promise<Cli
     .select({
       climb: climbsTable,
       summary: summariesTable.summary,
-      profile: summariesTable.profile,
+      profileJson: sql<string>`${summariesTable.profile}`,
     })
     .from(climbsTable)
     .innerJoin(summariesTable, eq(summariesTable.climbId, climbsTable.id))

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from "react";
 
 import { EmptyState } from "@/components/common/EmptyState";
-import { useCurrentYear } from "@/features/climbs/hooks/useCurrentYear";
+import { useCurrentDate } from "@/features/climbs/hooks/useCurrentDate";
 import type { ClimbOverview } from "@/features/climbs/types";
 
 import { selectOwnClimbs } from "../ownClimbs";
@@ -18,7 +18,7 @@ interface LogbookProps {
 }
 
 export function Logbook({ overviews, onOpenClimb }: LogbookProps): ReactNode {
-  const currentYear = useCurrentYear();
+  const { year: currentYear, monthIndex } = useCurrentDate();
   const [year, setYear] = useState(currentYear);
   const years = useMemo(() => listLogbookYears(overviews, currentYear), [overviews, currentYear]);
   const bests = useMemo(() => findPersonalBests(overviews), [overviews]);
@@ -36,7 +36,10 @@ export function Logbook({ overviews, onOpenClimb }: LogbookProps): ReactNode {
     <>
       <YearSelector years={years} year={year} onChange={setYear} />
       <YearFigures totals={totals} />
-      <MonthlyHeightChart heightsM={totals.monthlyHeightsM} />
+      <MonthlyHeightChart
+        heightsM={totals.monthlyHeightsM}
+        lastMonthIndex={year === currentYear ? monthIndex : 11}
+      />
       {bests.length > 0 && <PersonalBestList bests={bests} onOpenClimb={onOpenClimb} />}
     </>
   );

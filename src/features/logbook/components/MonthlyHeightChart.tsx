@@ -14,16 +14,27 @@ function formatMonth(monthIndex: number, pattern: string): string {
   return formatLocalDate(Date.UTC(2000, monthIndex), 0, pattern);
 }
 
+interface MonthlyHeightChartProps {
+  heightsM: readonly number[];
+  /** Trailing empty months after this one are omitted. */
+  lastMonthIndex: number;
+}
+
 /** The bars are horizontal, so that each month's exact height fits on a small phone. */
-export function MonthlyHeightChart({ heightsM }: { heightsM: readonly number[] }): ReactNode {
+export function MonthlyHeightChart({
+  heightsM,
+  lastMonthIndex,
+}: MonthlyHeightChartProps): ReactNode {
   const { units } = useSettings();
   const maxHeightM = Math.max(...heightsM);
+  const lastClimbedIndex = heightsM.findLastIndex((heightM) => heightM > 0);
+  const monthCount = Math.max(lastMonthIndex, lastClimbedIndex) + 1;
   return (
     <Panel className="gap-0.5">
       <Text role="heading" variant="label" className="mb-1.5">
         Height by month
       </Text>
-      {heightsM.map((heightM, monthIndex) => (
+      {heightsM.slice(0, monthCount).map((heightM, monthIndex) => (
         <View
           key={monthIndex}
           accessible

@@ -4,7 +4,7 @@ import { Pressable, View } from "react-native";
 import { Figure } from "@/components/common/Figure";
 import { Icon } from "@/components/ui/Icon";
 import { Panel } from "@/components/ui/Panel";
-import { useCurrentYear } from "@/features/climbs/hooks/useCurrentYear";
+import { useCurrentDate } from "@/features/climbs/hooks/useCurrentDate";
 import type { ClimbOverview } from "@/features/climbs/types";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 import { formatLengthValue, formatNumber } from "@/lib/formatNumber";
@@ -19,7 +19,7 @@ interface YearTotalsButtonProps {
 
 export function YearTotalsButton({ overviews, onPress }: YearTotalsButtonProps): ReactNode {
   const { units } = useSettings();
-  const year = useCurrentYear();
+  const { year } = useCurrentDate();
   const { ascentHeightM, pitchCount, rappelCount } = useMemo(
     () => calculateYearTotals(overviews, year),
     [overviews, year],

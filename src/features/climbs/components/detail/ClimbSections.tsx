@@ -10,6 +10,7 @@ import { createClimbTimeline } from "@/features/tracking/timeline/climbTimeline"
 import type { LogEntry } from "@/features/tracking/timeline/timelineLog";
 
 import { useClimbRecord } from "../../hooks/useClimbQueries";
+import { useProfile } from "../../hooks/useProfile";
 import { useScrollIntoView } from "../../hooks/useScrollIntoView";
 import { createLogItems, type LogFilter, type LogItem } from "../../logItems";
 import type { ClimbOverview } from "../../types";
@@ -42,6 +43,7 @@ export function ClimbSections({ overview, notice }: ClimbSectionsProps): ReactNo
   const recordQuery = useClimbRecord(overview.climb.id);
   const record = recordQuery.data;
   const timeline = useMemo(() => record && createClimbTimeline(record), [record]);
+  const profile = useProfile(overview);
 
   const [section, setSection] = useState<Section>("overview");
   const [filter, setFilter] = useState<LogFilter>("all");
@@ -63,7 +65,7 @@ export function ClimbSections({ overview, notice }: ClimbSectionsProps): ReactNo
 
   function renderChart(): ReactNode {
     if (timeline) return <ClimbChartPanel timeline={timeline} />;
-    if (recordQuery.isPending) return <ClimbChartPlaceholder profile={overview.profile} />;
+    if (recordQuery.isPending) return <ClimbChartPlaceholder profile={profile} />;
     return <ClimbQueryFallback query={recordQuery} />;
   }
 

@@ -6,7 +6,7 @@ import { DATE_PATTERNS } from "@/lib/formatDate";
 import { ROUTE_TYPE_LABELS } from "@/lib/labels";
 
 import { formatStartDate, getStartDate } from "../../climbDates";
-import { useCurrentYear } from "../../hooks/useCurrentYear";
+import { useCurrentDate } from "../../hooks/useCurrentDate";
 import type { ClimbOverview } from "../../types";
 
 /** At the title size, a longer name would take more than two lines of a small phone. */
@@ -14,7 +14,7 @@ const MAX_TITLE_LENGTH = 32;
 
 export function ClimbTitle({ overview }: { overview: ClimbOverview }): ReactNode {
   const { name, routeType } = overview.climb;
-  const isCurrentYear = useCurrentYear() === getStartDate(overview).year;
+  const isCurrentYear = useCurrentDate().year === getStartDate(overview).year;
   const details = [
     formatStartDate(overview, isCurrentYear ? DATE_PATTERNS.shortDay : DATE_PATTERNS.fullDate),
     formatStartDate(overview, DATE_PATTERNS.time),
@@ -23,7 +23,11 @@ export function ClimbTitle({ overview }: { overview: ClimbOverview }): ReactNode
   return (
     <View>
       <Text variant="label">{details.join(" · ")}</Text>
-      <Text role="heading" variant={name.length > MAX_TITLE_LENGTH ? "heading" : "title"}>
+      <Text
+        role="heading"
+        variant={name.length > MAX_TITLE_LENGTH ? "heading" : "title"}
+        numberOfLines={4}
+      >
         {name}
       </Text>
     </View>

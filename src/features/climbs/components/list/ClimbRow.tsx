@@ -11,6 +11,7 @@ import { formatLength } from "@/lib/formatNumber";
 import { ROUTE_TYPE_LABELS } from "@/lib/labels";
 
 import { formatStartDate } from "../../climbDates";
+import { useProfile } from "../../hooks/useProfile";
 import type { ClimbOverview } from "../../types";
 import { ClimbBadge } from "../ClimbBadge";
 import { SwipeToDelete } from "./SwipeToDelete";
@@ -33,6 +34,7 @@ export const ClimbRow = memo(function ClimbRow({
 }: ClimbRowHandlers & { overview: ClimbOverview }): ReactNode {
   const { units } = useSettings();
   const { climb, summary } = overview;
+  const profile = useProfile(overview);
   return (
     <SwipeToDelete onSwipe={() => onDelete(climb)}>
       {(isSwiping) => (
@@ -45,10 +47,12 @@ export const ClimbRow = memo(function ClimbRow({
           className="flex-row items-center gap-3 bg-background px-4 py-3 active:bg-bar"
         >
           <View className="rounded-[10px] bg-panel p-1.5">
-            <HeightProfile points={overview.profile} size={THUMBNAIL_SIZE} />
+            <HeightProfile points={profile} size={THUMBNAIL_SIZE} />
           </View>
           <View className="flex-1 gap-px">
-            <Text variant="bodyStrong">{climb.name}</Text>
+            <Text variant="bodyStrong" numberOfLines={8}>
+              {climb.name}
+            </Text>
             <Text variant="caption">
               {formatStartDate(overview, DATE_PATTERNS.shortDay)} ·{" "}
               {ROUTE_TYPE_LABELS[climb.routeType]}

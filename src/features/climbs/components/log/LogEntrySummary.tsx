@@ -37,7 +37,7 @@ export function LogEntrySummary({ timeline, entry, isExpanded }: LogEntrySummary
             {formatEntryTitle(entry)}
           </Text>
           {gradeAndRole !== "" && (
-            <Text variant="caption" className="shrink">
+            <Text variant="caption" numberOfLines={4} className="shrink">
               {gradeAndRole}
             </Text>
           )}

@@ -13,6 +13,15 @@ import { colors } from "@/lib/theme";
 
 import { formatTimeOfDay } from "../../climbDates";
 
+/** Most segments last a minute or two, so whole minutes would hide their differences. */
+function formatSegmentDuration(durationMs: number): string {
+  const totalSeconds = Math.round(durationMs / 1000);
+  const minutes = Math.floor(totalSeconds / 60);
+  const seconds = totalSeconds % 60;
+  const hasBothParts = minutes > 0 && minutes < 10 && seconds > 0;
+  return hasBothParts ? `${minutes} min ${seconds} s` : formatDuration(durationMs);
+}
+
 interface SegmentListProps {
   timeline: ClimbTimeline;
   segments: readonly Segment[];
@@ -40,7 +49,7 @@ export function SegmentList({ timeline, segments }: SegmentListProps): ReactNode
                 )}
               </View>
               <Text variant="detail" color="muted">
-                {formatTimeOfDay(timeline, startT)} · {formatDuration(endT - startT)} ·{" "}
+                {formatTimeOfDay(timeline, startT)} · {formatSegmentDuration(endT - startT)} ·{" "}
                 {formatHeightChange(heightM, units)}
               </Text>
             </View>
