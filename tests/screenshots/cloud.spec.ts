@@ -76,6 +76,9 @@ test("a share code", async ({ page }) => {
   await pressButton(page, /^Create a share code/);
   await page.getByText("Stop sharing").waitFor();
   await captureScreen(page, "cloud-share-code");
+  await page.getByRole("switch", { name: "GPS track" }).click();
+  await captureWithText(page, /^Your code still includes/, "cloud-share-outdated");
+  await page.getByRole("switch", { name: "GPS track" }).click();
   await disconnectApi(page);
   await pressButton(page, "Stop sharing");
   await captureWithText(page, /^The code may still work/, "cloud-share-stop-failed");

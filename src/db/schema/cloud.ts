@@ -34,6 +34,8 @@ export const sharesTable = sqliteTable("shares", {
   climbId: text().notNull(),
   accountKey: text().notNull(),
   expiresAt: text().notNull(),
+  hasTrack: integer({ mode: "boolean" }).notNull(),
+  hasBodyWeight: integer({ mode: "boolean" }).notNull(),
   isRevocationPending: integer({ mode: "boolean" }).notNull(),
 });
 

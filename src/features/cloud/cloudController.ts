@@ -13,7 +13,7 @@ import { createRestoreScheduler, type RestoreScheduler } from "./restoreSchedule
 import { createShare, revokeAllShares, revokeShare } from "./shares";
 import { startSyncingClimb, stopSyncingClimb } from "./sync/syncQueue";
 import { createSyncScheduler, type SyncScheduler } from "./syncScheduler";
-import type { CloudDependencies, StoredShare, SyncNotice } from "./types";
+import type { CloudDependencies, SharePackage, StoredShare, SyncNotice } from "./types";
 
 export interface CloudController extends RestoreScheduler, Pick<SyncScheduler, "syncClimbs"> {
   store: StoreApi<CloudState>;
@@ -25,7 +25,7 @@ export interface CloudController extends RestoreScheduler, Pick<SyncScheduler, "
   enterAccountKey: (key: string) => Promise<void>;
   startNewAccount: () => Promise<void>;
   acknowledgeAccount: () => Promise<void>;
-  createShare: (climbId: string, gzipBytes: Uint8Array) => Promise<void>;
+  createShare: (climbId: string, sharePackage: SharePackage) => Promise<void>;
   revokeShare: (share: StoredShare) => Promise<void>;
   revokeAllShares: () => Promise<void>;
   dismissNotice: (notice: SyncNotice) => Promise<void>;
@@ -62,8 +62,8 @@ export function createCloudController(dependencies: CloudDependencies): CloudCon
     startNewAccount: () => switchAccount(generateAccount(randomSource)),
     acknowledgeAccount: () =>
       database.runTransaction(acknowledgeAccount).then(() => store.reloadState()),
-    createShare: (climbId, gzipBytes) =>
-      createShare(dependencies, climbId, gzipBytes).then(() => store.reloadState()),
+    createShare: (climbId, sharePackage) =>
+      createShare(dependencies, climbId, sharePackage).then(() => store.reloadState()),
     revokeShare: (share) => revokeShare(dependencies, share).then(() => store.reloadState()),
     revokeAllShares: () => revokeAllShares(dependencies).finally(() => store.reloadState()),
     dismissNotice: (notice) =>

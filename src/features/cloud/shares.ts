@@ -5,7 +5,7 @@ import { openSession } from "./cloudSession";
 import { findAccount, findOrCreateAccount } from "./repositories/accountRepository";
 import { deleteShare, insertShare, listShares } from "./repositories/shareRepository";
 import { requireCloudClient } from "./requireCloudClient";
-import type { CloudDependencies, StoredShare } from "./types";
+import type { CloudDependencies, SharePackage, StoredShare } from "./types";
 
 export function isShareActive(share: StoredShare, nowEpochMs: number): boolean {
   return !share.isRevocationPending && Date.parse(share.expiresAt) > nowEpochMs;
@@ -14,14 +14,14 @@ export function isShareActive(share: StoredShare, nowEpochMs: number): boolean {
 export async function createShare(
   dependencies: CloudDependencies,
   climbId: string,
-  gzipBytes: Uint8Array,
+  { gzipBytes, ...contents }: SharePackage,
 ): Promise<void> {
   const { database, randomSource } = dependencies;
   const account = await database.runTransaction((transaction) =>
     findOrCreateAccount(transaction, randomSource),
   );
   const { cloudClient, key } = await openSession(dependencies, account);
-  const share = await cloudClient.createShare(key, gzipBytes);
+  const share = { ...(await cloudClient.createShare(key, gzipBytes)), ...contents };
   await database.runTransaction(async (transaction) => {
     // The user can delete the climb during the request.
     const isRevocationPending = (await findClimb(transaction, climbId)) === null;

@@ -59,7 +59,17 @@ export interface Tombstone {
   knownEtags: string[];
 }
 
-export interface StoredShare extends Share {
+/** The optional personal data in a share's snapshot. */
+export interface ShareContents {
+  hasTrack: boolean;
+  hasBodyWeight: boolean;
+}
+
+export interface SharePackage extends ShareContents {
+  gzipBytes: Uint8Array;
+}
+
+export interface StoredShare extends Share, ShareContents {
   climbId: string;
   /** The owner of the share, which can still revoke it after the phone's key changes. */
   accountKey: string;

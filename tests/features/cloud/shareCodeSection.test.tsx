@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton } from "@tests/support/renderApp";
+import { pressButton, pressControl } from "@tests/support/renderApp";
 
 import { openLocalClimb, relaunchApp } from "./cloudApp";
 
@@ -24,6 +24,12 @@ test("a failed creation gives the reason and can be repeated", async () => {
   await pressButton(CREATE_BUTTON_NAME);
   expect(await screen.findByText("No connection to the cloud")).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: CREATE_BUTTON_NAME })).toBeEnabled();
+});
+
+test("a code that was made without the track can be copied while that switch is off", async () => {
+  await pressControl("switch", "GPS track");
+  await pressButton(CREATE_BUTTON_NAME);
+  expect(await screen.findByRole("button", { name: "Copy code" })).toBeEnabled();
 });
 
 describe("a share code", () => {
@@ -50,6 +56,15 @@ describe("a share code", () => {
     services.clock.advanceTime(30 * 24 * 60 * 60 * 1000);
     await reopenShareSheet();
     expect(screen.getByRole("button", { name: CREATE_BUTTON_NAME })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["GPS track", "Your code still includes the GPS track"],
+    ["Body weight", "Your code still includes the body weight"],
+  ])("is replaced by a warning when %s is turned off", async (switchName, expected) => {
+    await pressControl("switch", switchName);
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+    expect(screen.queryByText("FAKE-0000-0001")).toBeNull();
   });
 
   test("is revoked by Stop sharing", async () => {

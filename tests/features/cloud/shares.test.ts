@@ -11,7 +11,8 @@ import {
 } from "./testPhone";
 
 async function shareClimb(phone) {
-  await phone.createShare(CLIMB_ID, await encodeGzippedPackage(buildRecord()));
+  const gzipBytes = await encodeGzippedPackage(buildRecord());
+  await phone.createShare(CLIMB_ID, { gzipBytes, hasTrack: true, hasBodyWeight: true });
   return phone.getState().shares[0];
 }
 

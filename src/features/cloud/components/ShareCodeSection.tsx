@@ -15,11 +15,12 @@ import { CLOUD_FAILURES } from "../cloudMessages";
 import { CloudFailureNotice } from "./CloudFailureNotice";
 import { ShareCodePanel } from "./ShareCodePanel";
 import { useActiveShares, useCloudController } from "../hooks/useCloud";
+import type { SharePackage } from "../types";
 
 interface ShareCodeSectionProps {
   climbId: string;
-  /** Resolves to the gzipped package that the code will hold. */
-  buildPackage: (onProgress: ProgressListener) => Promise<Uint8Array>;
+  /** Resolves to the package that the code will hold. */
+  buildPackage: (onProgress: ProgressListener) => Promise<SharePackage>;
 }
 
 export function ShareCodeSection({ climbId, buildPackage }: ShareCodeSectionProps): ReactNode {

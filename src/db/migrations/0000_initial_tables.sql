@@ -73,6 +73,8 @@ CREATE TABLE `shares` (
 	`climb_id` text NOT NULL,
 	`account_key` text NOT NULL,
 	`expires_at` text NOT NULL,
+	`has_track` integer NOT NULL,
+	`has_body_weight` integer NOT NULL,
 	`is_revocation_pending` integer NOT NULL
 );
 --> statement-breakpoint
