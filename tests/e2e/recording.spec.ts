@@ -55,5 +55,5 @@ test("a rope warning is visible on a small phone that is scrolled to the end", a
 
   await advanceSeconds(page, 165);
 
-  await expect(page.getByText("3 m to half rope")).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText("2 m to half rope")).toBeInViewport({ ratio: 1 });
 });

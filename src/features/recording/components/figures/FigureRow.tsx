@@ -25,7 +25,7 @@ export function FigureRow({ figures, units }: FigureRowProps): ReactNode {
       <MemoizedFigure
         label="Elapsed"
         value={elapsedMs < HOUR_MS ? formatTimer(elapsedMs) : formatHoursAndMinutes(elapsedMs)}
-        className="min-w-[25%] pr-2"
+        className="min-w-[25%] pr-3"
       />
       <MemoizedFigure
         label={`${hasRunEnded ? "Last" : "This"} ${latestRunKind ?? "pitch"}`}

@@ -78,8 +78,8 @@ export function RopeGaugePanel(): ReactNode {
       </View>
       {isOff && (
         <Text variant="caption" color="secondary">
-          You have gone further than the rope is long. Stop for a minute or mark a pitch to restart
-          the gauge.
+          You have gone further than the rope is long. Rest for a minute or mark a pitch to restart
+          the gauge. If you are walking off, pause to keep it quiet.
         </Text>
       )}
       {referenceM !== null && (
