@@ -6,10 +6,9 @@ import { scaleProgress, type ProgressListener } from "@/features/climbPackage/sl
 import {
   deleteClimb,
   findClimb,
-  findClimbRecord,
   insertClimbRecord,
 } from "@/features/climbs/repositories/climbRepository";
-import type { Climb, ClimbRecord } from "@/features/tracking/types";
+import type { ClimbRecord } from "@/features/tracking/types";
 
 import { markSynced } from "../repositories/syncStateRepository";
 import type { CloudSession } from "../types";
@@ -62,16 +61,4 @@ export async function storeCloudVersion(
   await insertClimbRecord(transaction, record, onProgress);
   await startSyncingClimb(transaction, climb.id);
   await markVersionSynced(transaction, version, revision);
-}
-
-/** Inserts a local-only copy of the stored climb. */
-export async function copyClimb(
-  transaction: Transaction,
-  climbId: string,
-  copyFields: Pick<Climb, "id" | "name">,
-): Promise<void> {
-  const record = await findClimbRecord(transaction, climbId);
-  if (record === null) throw new Error(`cannot copy climb ${climbId}: not found`);
-  const climb = { ...record.climb, ...copyFields, cloudId: null, cloudSyncedAt: null };
-  await insertClimbRecord(transaction, { ...record, climb });
 }

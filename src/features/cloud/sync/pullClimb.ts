@@ -1,14 +1,13 @@
 import type { Transaction } from "@/db/database";
-import { findClimb } from "@/features/climbs/repositories/climbRepository";
+import { findClimb, findClimbRecord } from "@/features/climbs/repositories/climbRepository";
+import { insertSecondVersion } from "@/features/climbs/repositories/secondVersion";
 import { listSegments } from "@/features/climbs/repositories/segmentRepository";
-import { MAX_NAME_LENGTH } from "@/features/tracking/limits";
-import type { Climb, ClimbRecord } from "@/features/tracking/types";
+import type { ClimbRecord } from "@/features/tracking/types";
 
 import { saveNotice } from "../repositories/noticeRepository";
 import { findSyncState } from "../repositories/syncStateRepository";
 import type { CloudSession, SyncState } from "../types";
 import {
-  copyClimb,
   downloadCloudVersion,
   markVersionSynced,
   storeCloudVersion,
@@ -16,8 +15,6 @@ import {
 } from "./cloudVersion";
 import { startSyncingClimb } from "./syncQueue";
 import { calculateVersionHash } from "./versionHashes";
-
-const COPY_NAME_SUFFIX = " (second version)";
 
 /** Stores a cloud version that another phone wrote. A conflicting local version becomes a copy. */
 export async function pullClimb(session: CloudSession, climbId: string): Promise<void> {
@@ -35,7 +32,7 @@ export async function pullClimb(session: CloudSession, climbId: string): Promise
     }
     const name = canFastForward(state, version)
       ? null
-      : await keepConflictingVersion(transaction, climb, session.randomSource.createUuid());
+      : await keepConflictingVersion(transaction, climbId, session.randomSource.createUuid());
     await storeCloudVersion(transaction, version);
     return name;
   });
@@ -69,18 +66,13 @@ async function findEqualRevision(
 /** Returns the name of the copy. */
 async function keepConflictingVersion(
   transaction: Transaction,
-  climb: Climb,
+  climbId: string,
   copyId: string,
 ): Promise<string> {
-  const name = createCopyName(climb.name);
-  await copyClimb(transaction, climb.id, { id: copyId, name });
+  const record = await findClimbRecord(transaction, climbId);
+  if (record === null) throw new Error(`cannot copy climb ${climbId}: not found`);
+  const { climb: copy } = await insertSecondVersion(transaction, record, copyId);
   await startSyncingClimb(transaction, copyId);
-  await saveNotice(transaction, { climbId: climb.id, kind: "conflict", climbName: name });
-  return name;
-}
-
-function createCopyName(name: string): string {
-  const prefix = name.slice(0, MAX_NAME_LENGTH - COPY_NAME_SUFFIX.length);
-  // `slice` can split a surrogate pair.
-  return prefix.replace(/[\uD800-\uDBFF]$/, "").trimEnd() + COPY_NAME_SUFFIX;
+  await saveNotice(transaction, { climbId, kind: "conflict", climbName: copy.name });
+  return copy.name;
 }
