@@ -107,6 +107,11 @@ describe("GPX", () => {
     expect(gpx).toContain('<trkpt lat="0.000000" lon="-180.000000">');
   });
 
+  test("writes a longitude that rounds to 180 as -180", async () => {
+    const gpx = await exportGpxOfSamples((sample) => ({ ...sample, lat: 0, lon: 179.9999999 }));
+    expect(gpx).toContain('lon="-180.000000"');
+  });
+
   test.each([
     ['<b>&"', "&lt;b&gt;&amp;&quot;"],
     ["=SUM(A1)", "=SUM(A1)"],

@@ -51,7 +51,7 @@ async function buildTrackSegments(
       const trkpt = {
         "@_lat": lat.toFixed(6),
         // The longitude range of GPX excludes 180.
-        "@_lon": (lon === 180 ? -180 : lon).toFixed(6),
+        "@_lon": lon.toFixed(6).replace(/^180\./, "-180."),
         ele: (startElevationM + heightM).toFixed(2),
         time: new Date(startEpochMs + t).toISOString(),
       };
