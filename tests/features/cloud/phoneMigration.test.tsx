@@ -45,6 +45,7 @@ describe("Save all to cloud", () => {
     await pressButton("Save");
     // The registration, the listing and the first upload.
     await act(() => jest.advanceTimersByTimeAsync(16_000));
+    await pressButton("Close");
 
     expect(screen.getByText("1 climb")).toBeOnTheScreen();
   });
