@@ -44,6 +44,7 @@ export default defineConfig({
       testDir: "tests/screenshots",
       use: { deviceScaleFactor: 2, viewport: SMALL_PHONE_VIEWPORT },
     },
+    { name: "benchmarks", testDir: "benchmarks/ui", timeout: 900_000 },
   ],
   webServer: [
     {
@@ -54,7 +55,7 @@ export default defineConfig({
     },
     {
       ...serverDefaults,
-      command: `npm run dev:app -- --port ${previewPort}`,
+      command: `npm run ${process.env.PREVIEW_SCRIPT ?? "dev:app"} -- --port ${previewPort}`,
       url: previewUrl,
       env: { EXPO_PUBLIC_API_URL: apiUrl },
     },

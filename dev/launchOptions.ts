@@ -21,6 +21,8 @@ const launchOptionsSchema = z.object({
   speed: z.coerce.number().min(0).default(100),
   panel: z.enum(["visible", "hidden"]).default("visible"),
   climbs: z.enum(CLIMB_SET_NAMES).optional(),
+  /** Adds this multiple of the usual data: 100 climbs, one of them 6 hours long. */
+  benchmarkScale: z.coerce.number().int().min(1).max(10).optional(),
   units: z.enum(UNIT_SYSTEMS).optional(),
   permissions: z.enum(["granted", "denied", "undetermined"]).default("granted"),
 });

@@ -8,6 +8,7 @@ import {
   updateSettings,
 } from "@/features/settings/repositories/settingsRepository";
 
+import { insertBenchmarkClimbs } from "./benchmarkClimbs";
 import { devServices } from "./devServices";
 import { launchOptions, SCENARIO_NAMES, type ScenarioName } from "./launchOptions";
 import { insertSampleClimbs } from "./sampleClimbs";
@@ -28,9 +29,10 @@ async function loadScenarioName(): Promise<ScenarioName> {
 /** Applies the launch options. After a reload in mid-climb, the simulation continues from there. */
 export async function prepareLaunch(): Promise<void> {
   const { clock, databaseDriver } = devServices;
-  const { climbs, permissions, scenario, units } = launchOptions;
+  const { benchmarkScale, climbs, permissions, scenario, units } = launchOptions;
   const database = await openDatabase(databaseDriver);
   if (climbs) await insertSampleClimbs(database, clock.getEpochMs(), climbs);
+  if (benchmarkScale) await insertBenchmarkClimbs(database, clock.getEpochMs(), benchmarkScale);
 
   const resumeT = await database.runTransaction(async (transaction) => {
     await initializeSettings(transaction);

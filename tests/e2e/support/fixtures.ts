@@ -1,9 +1,9 @@
-import { test as baseTest, expect } from "@playwright/test";
+import { test as baseTest, expect, type Page } from "@playwright/test";
 
 export { expect };
 
-async function runWithErrorCheck(page, runTest) {
-  const errors = [];
+async function runWithErrorCheck(page: Page, runTest: (page: Page) => Promise<void>) {
+  const errors: string[] = [];
   page.on("pageerror", (error) => errors.push(error.message));
   page.on("console", (message) => {
     // Chromium itself logs this for each refused request, which several tests cause on purpose.
@@ -15,7 +15,7 @@ async function runWithErrorCheck(page, runTest) {
 }
 
 /** Playwright's `test`, which also fails when a page logs an error or throws. */
-export const test = baseTest.extend({
+export const test = baseTest.extend<{ otherPage: Page }>({
   page: ({ page }, runTest) => runWithErrorCheck(page, runTest),
   /** A second phone: a page in a browser profile of its own. */
   otherPage: async ({ browser }, runTest) => {
@@ -26,20 +26,20 @@ export const test = baseTest.extend({
 });
 
 /** Opens the dev entry point. `launchOptions` become its query parameters. */
-export async function openApp(page, launchOptions = {}) {
+export async function openApp(page: Page, launchOptions = {}) {
   await page.goto(`/?${new URLSearchParams({ panel: "hidden", ...launchOptions })}`);
   await page.getByRole("tab", { name: "Live" }).waitFor({ timeout: 90_000 });
 }
 
-export async function pressButton(page, name) {
+export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole("button", { name, exact: true }).last().click();
 }
 
-export async function openTab(page, name) {
+export async function openTab(page: Page, name: string) {
   await page.getByRole("tab", { name }).click();
 }
 
-export async function openClimb(page, name) {
+export async function openClimb(page: Page, name: string) {
   await openTab(page, "Climbs");
   await pressButton(page, new RegExp(`^${name}`));
 }

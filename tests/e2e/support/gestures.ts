@@ -1,17 +1,27 @@
-const MOVE_STEP_COUNT = 12;
+import type { Locator, Page } from "@playwright/test";
+
+interface Point {
+  x: number;
+  y: number;
+}
 
 /** Returns the viewport position at the given fractions of the element's width and height. */
-export async function getPoint(locator, xFraction = 0.5, yFraction = 0.5) {
+export async function getPoint(locator: Locator, xFraction = 0.5, yFraction = 0.5) {
   await locator.scrollIntoViewIfNeeded();
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width * xFraction, y: y + height * yFraction };
+  const box = await locator.boundingBox();
+  if (!box) throw new Error(`${locator} has no bounding box`);
+  return { x: box.x + box.width * xFraction, y: box.y + box.height * yFraction };
 }
 
 /** Moves each finger in a straight line, with the touch events that a screen would send. */
-async function moveFingers(page, fingers) {
+export async function moveFingers(
+  page: Page,
+  fingers: { from: Point; to: Point }[],
+  stepCount = 12,
+) {
   const session = await page.context().newCDPSession(page);
-  for (let stepIndex = 0; stepIndex <= MOVE_STEP_COUNT; stepIndex++) {
-    const fraction = stepIndex / MOVE_STEP_COUNT;
+  for (let stepIndex = 0; stepIndex <= stepCount; stepIndex++) {
+    const fraction = stepIndex / stepCount;
     await session.send("Input.dispatchTouchEvent", {
       type: stepIndex === 0 ? "touchStart" : "touchMove",
       touchPoints: fingers.map(({ from, to }, id) => ({
@@ -25,22 +35,22 @@ async function moveFingers(page, fingers) {
   await session.detach();
 }
 
-export function tapAt(page, { x, y }) {
+export function tapAt(page: Page, { x, y }: Point) {
   return page.touchscreen.tap(x, y);
 }
 
-export function dragBetween(page, from, to) {
+export function dragBetween(page: Page, from: Point, to: Point) {
   return moveFingers(page, [{ from, to }]);
 }
 
 /** Drags from the centre of the element by `x` and `y` pixels. */
-export async function dragBy(page, locator, { x = 0, y = 0 }) {
+export async function dragBy(page: Page, locator: Locator, { x = 0, y = 0 }) {
   const from = await getPoint(locator);
   await dragBetween(page, from, { x: from.x + x, y: from.y + y });
 }
 
 /** Changes the horizontal distance between two fingers around `centre`. */
-export function pinchAt(page, centre, fromDistance, toDistance) {
+export function pinchAt(page: Page, centre: Point, fromDistance: number, toDistance: number) {
   return moveFingers(
     page,
     [-0.5, 0.5].map((side) => ({
@@ -51,8 +61,8 @@ export function pinchAt(page, centre, fromDistance, toDistance) {
 }
 
 /** Returns the value of a slider as a whole percentage of its maximum. */
-export function getSliderPercentage(locator) {
+export function getSliderPercentage(locator: Locator) {
   return locator.evaluate((slider) =>
-    Math.round((100 * slider.ariaValueNow) / slider.ariaValueMax),
+    Math.round((100 * Number(slider.ariaValueNow)) / Number(slider.ariaValueMax)),
   );
 }
