@@ -1,4 +1,5 @@
 import { captureScreen } from "./support/captureScreen";
+import { restoreAccount, saveAndUploadNote, saveFirstClimb } from "../e2e/support/cloud";
 import { expect, openApp, openClimb, pressButton, test } from "../e2e/support/fixtures";
 import { dragBy } from "../e2e/support/gestures";
 
@@ -36,6 +37,38 @@ test("Edit and its sheets", async ({ page }) => {
 
   await pressButton(page, "Close");
   await captureScreen(page, "edit-discard");
+});
+
+test("Edit of unusual climbs", async ({ page }) => {
+  await openApp(page, { climbs: "edgeCases", units: "imperial" });
+  for (const [climbName, variant] of [
+    ["Northwest Face", "long-name"],
+    ["Three seconds", "3-seconds"],
+    ["No samples", "no-samples"],
+  ]) {
+    await openClimb(page, climbName);
+    await pressButton(page, "Edit");
+    await page.getByRole("button", { name: SHEET_BUTTONS.details }).scrollIntoViewIfNeeded();
+    await captureScreen(page, `edit-${variant}`);
+    await pressButton(page, "Close");
+    await pressButton(page, "Back");
+  }
+});
+
+test("Edit of a climb that another phone changes", async ({ page, otherPage }) => {
+  await openApp(page, { climbs: "sample" });
+  const accountCode = await saveFirstClimb(page, "Pine Creek");
+  await pressButton(page, "Edit");
+  await dragBy(page, page.getByRole("slider", { name: "Start handle" }), { x: 60 });
+  await openApp(otherPage);
+  await restoreAccount(otherPage, accountCode);
+  await openClimb(otherPage, "Pine Creek");
+  await saveAndUploadNote(otherPage, "Cold water");
+
+  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+
+  await page.getByText("Changed on another phone").waitFor();
+  await captureScreen(page, "edit-changed-by-sync");
 });
 
 test("Edit by segment, in imperial units", async ({ page }) => {

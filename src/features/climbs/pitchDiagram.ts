@@ -10,7 +10,7 @@ export interface PitchLine {
   lengthRatio: number;
 }
 
-function getStartHeight(entry: LogEntry): number {
+export function getStartHeight(entry: LogEntry): number {
   return entry.segments[0]?.startHeightM ?? 0;
 }
 

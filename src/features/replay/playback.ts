@@ -31,6 +31,12 @@ export interface Playback {
   skipToNext: () => void;
 }
 
+/** Each part of the screen subscribes to `store` itself, so a tick renders only what moves. */
+export interface ReplayProps {
+  timeline: ClimbTimeline;
+  store: StoreApi<Playback>;
+}
+
 export function createPlaybackStore({ endT, logEntries }: ClimbTimeline): StoreApi<Playback> {
   const skipTimes = logEntries.filter(({ kind }) => kind !== "rest").map(({ startT }) => startT);
 

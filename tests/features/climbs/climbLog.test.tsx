@@ -23,6 +23,19 @@ test("a row shows distance, local start time, duration and height", async () => 
   expect(getRow(/^Pitch 1/)).toHaveTextContent(/60\.0 m08:31 · 7 min · \+30\.0 m/);
 });
 
+test("a rest shows the height at which its segment starts, although the samples lag", async () => {
+  const record = buildSegmentedRecord([
+    ["R1", 20, -20],
+    ["rest", 60, 0],
+  ]);
+  const samples = record.samples.map((sample) => ({ ...sample, t: sample.t + 2000 }));
+  await openClimbDetail({ ...record, samples });
+
+  await pressControl("radio", "Log");
+
+  expect(getRow(/^Rest 1/)).toHaveTextContent(/at −20 m/);
+});
+
 test("a row expands to its segments", async () => {
   await openLog();
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "@/components/ui/Text";
@@ -7,7 +7,7 @@ import { colors } from "@/lib/theme";
 
 const LEGEND_LABELS: Record<SegmentType, string> = { climb: "Up", rappel: "Down", rest: "Rest" };
 
-export function StateLegend(): ReactNode {
+export const StateLegend = memo(function StateLegend(): ReactNode {
   return (
     <View aria-hidden className="shrink flex-row flex-wrap gap-x-2.5">
       {SEGMENT_TYPES.map((type) => (
@@ -20,4 +20,4 @@ export function StateLegend(): ReactNode {
       ))}
     </View>
   );
-}
+});

@@ -14,7 +14,7 @@ import { formatDuration } from "@/lib/formatDuration";
 import { formatLength } from "@/lib/formatNumber";
 
 import { LeaveConfirmation } from "./LeaveConfirmation";
-import { SelectionControls } from "./SelectionControls";
+import { SelectionControls } from "./selection/SelectionControls";
 import { TrimPanel } from "./TrimPanel";
 import { WholeClimbControls } from "./WholeClimbControls";
 import { moveOrphanedAnnotationsToNote } from "../edits/annotationEdits";

@@ -15,8 +15,8 @@ import { getTrimSpan, removeTrim, trimClimb } from "../edits/climbEdits";
 import { useChartHeight } from "../hooks/useChartHeight";
 import type { SpanEdge } from "../timeRanges";
 import type { SelectionProps } from "./props";
-import { SpanHandles } from "./SpanHandles";
-import { SpanSheet } from "./SpanSheet";
+import { SpanHandles } from "./span/SpanHandles";
+import { SpanSheet } from "./span/SpanSheet";
 
 /** Charts the whole recording, in recorded time. Only the axes count from the trimmed start. */
 export function TrimPanel({ editor, selection }: SelectionProps): ReactNode {

@@ -20,11 +20,17 @@ interface LayerProps {
 }
 
 /** SVG content: square cells of `spacing` pixels. */
-export function Grid({ size, spacing }: { size: Size; spacing: number }): ReactNode {
+export const Grid = memo(function Grid({
+  size,
+  spacing,
+}: {
+  size: Size;
+  spacing: number;
+}): ReactNode {
   const columns = range(spacing / 2, size.width, spacing).map((x) => `M${x},0V${size.height}`);
   const rows = range(spacing / 2, size.height, spacing).map((y) => `M0,${y}H${size.width}`);
   return <Path d={[...columns, ...rows].join("")} stroke={colors.control} />;
-}
+});
 
 export const WholeTrack = memo(function WholeTrack({
   track,
@@ -60,7 +66,10 @@ export function PassedTrack({
 }
 
 /** SVG content: a dot at the start of the track and a square at its end. */
-export function EndpointMarks({ track, projection }: LayerProps): ReactNode {
+export const EndpointMarks = memo(function EndpointMarks({
+  track,
+  projection,
+}: LayerProps): ReactNode {
   const start = projection.projectPoint(track.start);
   const end = projection.projectPoint(track.end);
   return (
@@ -77,4 +86,4 @@ export function EndpointMarks({ track, projection }: LayerProps): ReactNode {
       <Circle cx={start.x} cy={start.y} r={4.5} fill={colors.foreground} />
     </G>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from "react";
+import { memo, useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 import Svg from "react-native-svg";
 
@@ -41,7 +41,10 @@ function TrackDrawing({
   units,
 }: TrackMapProps & { size: Size; units: UnitSystem }): ReactNode {
   const projection = useMemo(() => createTrackProjection(track, size), [track, size]);
-  const scaleBar = createScaleBar(projection.pixelsPerMetre, units);
+  const scaleBar = useMemo(
+    () => createScaleBar(projection.pixelsPerMetre, units),
+    [projection, units],
+  );
   return (
     <>
       <Svg width={size.width} height={size.height}>
@@ -51,16 +54,22 @@ function TrackDrawing({
         <EndpointMarks track={track} projection={projection} />
       </Svg>
       {marker && <PositionMarker point={projection.projectPoint(marker)} />}
-      <View className="absolute left-3.5 top-2.5 flex-row items-center gap-0.5">
-        <Text variant="label">N</Text>
-        <Icon name="arrow-up" size={12} />
-      </View>
+      <NorthMark />
       <PlotLegend scaleBar={scaleBar} />
     </>
   );
 }
 
-function PlotLegend({ scaleBar }: { scaleBar: ScaleBar }): ReactNode {
+const NorthMark = memo(function NorthMark(): ReactNode {
+  return (
+    <View className="absolute left-3.5 top-2.5 flex-row items-center gap-0.5">
+      <Text variant="label">N</Text>
+      <Icon name="arrow-up" size={12} />
+    </View>
+  );
+});
+
+const PlotLegend = memo(function PlotLegend({ scaleBar }: { scaleBar: ScaleBar }): ReactNode {
   return (
     <View className="absolute inset-x-3.5 bottom-2.5 flex-row items-end justify-between">
       <View className="flex-row items-center gap-1.5">
@@ -75,4 +84,4 @@ function PlotLegend({ scaleBar }: { scaleBar: ScaleBar }): ReactNode {
       </View>
     </View>
   );
-}
+});

@@ -1,20 +1,17 @@
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+import { useStore } from "zustand";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 
-import { PLAYBACK_RATES, type Playback } from "../playback";
+import { PLAYBACK_RATES, type Playback, type ReplayProps } from "../playback";
 import { Scrubber } from "./Scrubber";
 
 const RATE_OPTIONS = PLAYBACK_RATES.map((rate) => ({ value: rate, label: `${rate}×` }));
 
-interface PlaybackControlsProps {
-  playback: Playback;
-  endT: number;
-}
-
-export function PlaybackControls({ playback, endT }: PlaybackControlsProps): ReactNode {
+export function PlaybackControls({ timeline: { endT }, store }: ReplayProps): ReactNode {
+  const playback = useStore(store);
   const { t, ...buttonProps } = playback;
   return (
     <View className="-mt-2 gap-2">

@@ -12,6 +12,7 @@ import { LENGTH_UNITS } from "@/lib/units";
 
 import { formatTimeOfDay } from "../../climbDates";
 import { formatEntryTitle } from "../../logItems";
+import { getStartHeight } from "../../pitchDiagram";
 
 interface LogEntrySummaryProps {
   timeline: ClimbTimeline;
@@ -26,7 +27,7 @@ export function LogEntrySummary({ timeline, entry, isExpanded }: LogEntrySummary
   // The height change of a rest is weather drift, so its row shows the height above the start.
   const height =
     entry.kind === "rest"
-      ? `at ${formatLength(timeline.getHeightAt(entry.startT), units)}`
+      ? `at ${formatLength(getStartHeight(entry), units)}`
       : formatHeightChange(entry.heightM, units);
 
   return (

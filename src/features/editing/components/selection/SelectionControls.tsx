@@ -7,14 +7,14 @@ import { Button } from "@/components/ui/Button";
 import { SegmentedControl, type Option } from "@/components/ui/SegmentedControl";
 import type { SegmentType } from "@/features/tracking/types";
 
-import { getBoundaryRanges, getInnerSpan } from "../editTargets";
-import { retypeTarget } from "../targetEdits";
 import { BoundarySheet } from "./BoundarySheet";
 import { MergeSheet } from "./MergeSheet";
-import type { SelectionProps } from "./props";
+import type { SelectionProps } from "../props";
 import { SplitSheet } from "./SplitSheet";
 import { TargetPager } from "./TargetPager";
 import { TargetSlopeRow } from "./TargetSlopeRow";
+import { getBoundaryRanges, getInnerSpan } from "../../editTargets";
+import { retypeTarget } from "../../targetEdits";
 
 const TYPE_OPTIONS: Option<SegmentType>[] = [
   { value: "climb", label: "Climb" },

@@ -5,11 +5,11 @@ import { Button } from "@/components/ui/Button";
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 
-import { EDGE_LABELS } from "../editLabels";
-import { getEdgeRange, SPAN_EDGES, type AdjustableSpan } from "../timeRanges";
 import { SheetChart } from "./SheetChart";
 import { SpanHandles } from "./SpanHandles";
 import { TimeStepper } from "./TimeStepper";
+import { EDGE_LABELS } from "../../editLabels";
+import { getEdgeRange, SPAN_EDGES, type AdjustableSpan } from "../../timeRanges";
 
 /** All times are those of `timeline`. */
 interface SpanSheetProps extends Omit<AdjustableSpan, "onChange"> {

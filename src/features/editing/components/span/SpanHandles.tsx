@@ -5,8 +5,8 @@ import type { ChartLayout } from "@/features/chart/chartLayout";
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import { clamp } from "@/lib/clamp";
 
-import { SPAN_EDGES, type AdjustableSpan } from "../timeRanges";
 import { EdgeHandle } from "./EdgeHandle";
+import { SPAN_EDGES, type AdjustableSpan } from "../../timeRanges";
 
 /** Keeps the frame off a line that runs along the top or the bottom of the plot. */
 const FRAME_MARGIN = 5;

@@ -9,12 +9,12 @@ import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import { formatTimer } from "@/lib/formatDuration";
 import { formatHeightChange } from "@/lib/formatNumber";
 
-import { formatTargetTitle } from "../editLabels";
-import { splitTarget } from "../targetEdits";
-import { mapSpan, shiftTime } from "../timeRanges";
-import type { SelectionSheetProps } from "./props";
-import { SheetChart } from "./SheetChart";
-import { TimeStepper } from "./TimeStepper";
+import { formatTargetTitle } from "../../editLabels";
+import { splitTarget } from "../../targetEdits";
+import { mapSpan, shiftTime } from "../../timeRanges";
+import type { SelectionSheetProps } from "../props";
+import { SheetChart } from "../span/SheetChart";
+import { TimeStepper } from "../span/TimeStepper";
 
 interface SplitSheetProps extends SelectionSheetProps {
   /** The recorded times at which the target can be split. */

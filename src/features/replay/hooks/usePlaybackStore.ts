@@ -1,6 +1,6 @@
 import { useEffect, useMemo } from "react";
 import { AppState } from "react-native";
-import { useStore } from "zustand";
+import { useStore, type StoreApi } from "zustand";
 
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
 
@@ -10,13 +10,13 @@ import { createPlaybackStore, type Playback } from "../playback";
 const TICK_INTERVAL_MS = 50;
 
 /** Plays `timeline` in real time. Playback pauses when the app leaves the foreground. */
-export function usePlayback(timeline: ClimbTimeline): Playback {
+export function usePlaybackStore(timeline: ClimbTimeline): StoreApi<Playback> {
   const store = useMemo(() => createPlaybackStore(timeline), [timeline]);
-  const playback = useStore(store);
-  const { isPlaying, advanceTime, pause } = playback;
+  const isPlaying = useStore(store, (playback) => playback.isPlaying);
 
   useEffect(() => {
     if (!isPlaying) return;
+    const { advanceTime, pause } = store.getState();
     let previousMs = performance.now();
     const intervalId = setInterval(() => {
       const nowMs = performance.now();
@@ -30,7 +30,7 @@ export function usePlayback(timeline: ClimbTimeline): Playback {
       clearInterval(intervalId);
       subscription.remove();
     };
-  }, [isPlaying, advanceTime, pause]);
+  }, [isPlaying, store]);
 
-  return playback;
+  return store;
 }

@@ -5,7 +5,7 @@ import { Text } from "@/components/ui/Text";
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import { mergeClassNames } from "@/lib/classNames";
 
-import { shiftTime } from "../timeRanges";
+import { shiftTime } from "../../timeRanges";
 
 const STEPS = [
   { deltaMs: -60_000, amount: "−1", unit: "min" },

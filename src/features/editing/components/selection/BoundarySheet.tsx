@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import { formatTimer } from "@/lib/formatDuration";
 
-import { formatTargetTitle, getTargetNoun } from "../editLabels";
-import { moveBoundaries } from "../edits/boundaryEdits";
-import { getBoundaryRanges } from "../editTargets";
-import { mapSpan } from "../timeRanges";
-import type { SelectionSheetProps } from "./props";
-import { SpanSheet } from "./SpanSheet";
+import { formatTargetTitle, getTargetNoun } from "../../editLabels";
+import { moveBoundaries } from "../../edits/boundaryEdits";
+import { getBoundaryRanges } from "../../editTargets";
+import { mapSpan } from "../../timeRanges";
+import type { SelectionSheetProps } from "../props";
+import { SpanSheet } from "../span/SpanSheet";
 
 export function BoundarySheet({ editor, selection, onClose }: SelectionSheetProps): ReactNode {
   const { timeline } = editor;

@@ -5,7 +5,7 @@ import { ClimbChart } from "@/features/chart/components/ClimbChart";
 import { useChartZoom } from "@/features/chart/hooks/useChartZoom";
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 
-import { useChartHeight } from "../hooks/useChartHeight";
+import { useChartHeight } from "../../hooks/useChartHeight";
 
 interface SheetChartProps extends Omit<ComponentProps<typeof ClimbChart>, "zoom" | "height"> {
   /** The part of the timeline to show. */

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 
 import { estimateGpsSlope } from "@/features/tracking/timeline/gpsSlope";
 
-import { formatTargetTitle, getTargetNoun } from "../editLabels";
-import { setTargetSlope } from "../targetEdits";
-import { mapSpan } from "../timeRanges";
-import type { SelectionProps } from "./props";
-import { SlopeRow } from "./SlopeRow";
+import { formatTargetTitle, getTargetNoun } from "../../editLabels";
+import { setTargetSlope } from "../../targetEdits";
+import { mapSpan } from "../../timeRanges";
+import type { SelectionProps } from "../props";
+import { SlopeRow } from "../SlopeRow";
 
 export function TargetSlopeRow({ editor, selection: { target } }: SelectionProps): ReactNode {
   const { timeline } = editor;

@@ -5,10 +5,10 @@ import { RowGroup } from "@/components/common/RowGroup";
 import { Sheet } from "@/components/ui/Sheet";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 
-import { formatTargetDetails, formatTargetTitle } from "../editLabels";
-import type { EditTarget } from "../editTargets";
-import { mergeTargets } from "../targetEdits";
-import type { SelectionSheetProps } from "./props";
+import { formatTargetDetails, formatTargetTitle } from "../../editLabels";
+import type { EditTarget } from "../../editTargets";
+import { mergeTargets } from "../../targetEdits";
+import type { SelectionSheetProps } from "../props";
 
 function describeMerge({ level, type, entry }: EditTarget): string {
   if (level === "segment") return `The two segments become one ${type} segment.`;

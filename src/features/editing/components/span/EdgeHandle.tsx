@@ -7,8 +7,8 @@ import type { TimeSpan } from "@/features/tracking/figures/logEntries";
 import { clamp } from "@/lib/clamp";
 import { mergeClassNames } from "@/lib/classNames";
 
-import { EDGE_LABELS } from "../editLabels";
-import { getEdgeRange, shiftTime, type AdjustableSpan, type SpanEdge } from "../timeRanges";
+import { EDGE_LABELS } from "../../editLabels";
+import { getEdgeRange, shiftTime, type AdjustableSpan, type SpanEdge } from "../../timeRanges";
 
 const TOUCH_WIDTH = 48;
 const TOUCH_HEIGHT = 64;

@@ -5,9 +5,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { useSettings } from "@/features/settings/hooks/useSettings";
 
-import { formatTargetDetails, formatTargetTitle } from "../editLabels";
-import type { EditTarget } from "../editTargets";
-import type { SelectionProps } from "./props";
+import { formatTargetDetails, formatTargetTitle } from "../../editLabels";
+import type { EditTarget } from "../../editTargets";
+import type { SelectionProps } from "../props";
 
 export function TargetPager({ editor, selection }: SelectionProps): ReactNode {
   const { units } = useSettings();
