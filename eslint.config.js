@@ -1,6 +1,6 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const jestPlugin = require("eslint-plugin-jest");
-const { defineConfig, globalIgnores } = require("eslint/config");
 const typescriptEslint = require("typescript-eslint");
 
 const DEV_IMPORTS = {

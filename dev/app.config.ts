@@ -1,5 +1,6 @@
-import { getConfig, type ExpoConfig } from "expo/config";
 import path from "node:path";
+
+import { getConfig, type ExpoConfig } from "expo/config";
 
 const { exp } = getConfig(path.dirname(__dirname), { skipPlugins: true, isPublicConfig: true });
 
