@@ -27,6 +27,14 @@ async function captureSheet(page, sheetName, suffix = "") {
   await pressButton(page, "Close");
 }
 
+function setVisibilityState(page, state) {
+  return page.evaluate((value) => {
+    Object.defineProperty(document, "visibilityState", { value, configurable: true });
+    document.dispatchEvent(new Event("visibilitychange"));
+    return new Promise(requestAnimationFrame);
+  }, state);
+}
+
 test("Edit and its sheets", async ({ page }) => {
   await openThirdPitch(page, "metric");
   await dragBy(page, page.getByRole("slider", { name: "End handle" }), { x: -30 });
@@ -65,7 +73,8 @@ test("Edit of a climb that another phone changes", async ({ page, otherPage }) =
   await openClimb(otherPage, "Pine Creek");
   await saveAndUploadNote(otherPage, "Cold water");
 
-  await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  await setVisibilityState(page, "hidden");
+  await setVisibilityState(page, "visible");
 
   await page.getByText("Changed on another phone").waitFor();
   await captureScreen(page, "edit-changed-by-sync");

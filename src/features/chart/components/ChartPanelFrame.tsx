@@ -41,8 +41,8 @@ export function ChartPanelFrame({
       </View>
       <View className="-mt-1.5 min-h-6 flex-row flex-wrap gap-x-3">{readout}</View>
       {children}
-      <View className="mt-1 min-h-12 flex-row items-center justify-between gap-3">
-        <View className="flex-row gap-1.5">{toggles}</View>
+      <View className="mt-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="min-h-12 flex-row gap-1.5">{toggles}</View>
         <StateLegend />
       </View>
     </Panel>

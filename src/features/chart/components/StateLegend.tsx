@@ -9,7 +9,7 @@ const LEGEND_LABELS: Record<SegmentType, string> = { climb: "Up", rappel: "Down"
 
 export const StateLegend = memo(function StateLegend(): ReactNode {
   return (
-    <View aria-hidden className="shrink flex-row flex-wrap gap-x-2.5">
+    <View aria-hidden className="shrink flex-row flex-wrap gap-x-2.5 py-1">
       {SEGMENT_TYPES.map((type) => (
         <View key={type} className="flex-row items-center gap-1">
           <View className="size-2 rounded-full" style={{ backgroundColor: colors[type] }} />
