@@ -7,7 +7,7 @@ import { formatLengthValue } from "@/lib/formatNumber";
 import { typeScale } from "@/lib/theme";
 import type { UnitSystem } from "@/lib/units";
 
-import { findHeightRange, getOriginHeight } from "./heightDomain";
+import { findHeightRange } from "./heightDomain";
 
 /** IBM Plex Mono advances by 0.6 em. */
 export const AXIS_CHARACTER_WIDTH = typeScale.label.fontSize * 0.6;
@@ -39,15 +39,16 @@ export interface AxisTick {
   label: string;
 }
 
-/** Fits the widest height label of the whole climb, so that zooming never moves the plot. */
+/** Fits the widest height label, so that neither zooming nor a new origin moves the plot. */
 export function calculateAxisWidth(
   timeline: ClimbTimeline,
   units: UnitSystem,
-  originT = 0,
+  hasMovableOrigin = false,
 ): number {
+  const [lowestM, highestM] = findHeightRange(timeline);
   const characterCount = max(
-    findHeightRange(timeline),
-    (heightM) => formatLengthValue(heightM - getOriginHeight(timeline, originT), units).length,
+    hasMovableOrigin ? [lowestM - highestM] : [lowestM, highestM],
+    (heightM) => formatLengthValue(heightM, units).length,
   );
   const labelWidth = Math.max(characterCount ?? 0, MIN_AXIS_CHARACTER_COUNT) * AXIS_CHARACTER_WIDTH;
   return Math.ceil(labelWidth) + AXIS_LABEL_GAP;

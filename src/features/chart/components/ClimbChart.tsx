@@ -73,7 +73,7 @@ function ChartLayers({
   const { visibleSpan } = zoom;
   const size = useMemo(() => ({ width, height }), [width, height]);
   const axisWidth = useMemo(
-    () => calculateAxisWidth(timeline, units, originT),
+    () => calculateAxisWidth(timeline, units, originT !== undefined),
     [timeline, units, originT],
   );
   const layout = useMemo(
