@@ -1,6 +1,6 @@
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
-import type { DatabaseDriver, SqlValue } from "./databaseDriver";
+import type { DatabaseDriver, SqlConnection, SqlValue } from "./databaseDriver";
 
 async function executeStatement(
   database: SQLiteDatabase,
@@ -17,11 +17,18 @@ async function executeStatement(
   }
 }
 
+async function createConnection(fileName: string): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(fileName);
+  return { executeStatement: (sql, parameters) => executeStatement(database, sql, parameters) };
+}
+
+/** Returns one connection object throughout, as expo-sqlite shares one connection per file. */
 export function createExpoDatabaseDriver(fileName: string): DatabaseDriver {
+  let connection: SqlConnection | undefined;
   return {
     async openConnection() {
-      const database = await openDatabaseAsync(fileName);
-      return { executeStatement: (sql, parameters) => executeStatement(database, sql, parameters) };
+      connection ??= await createConnection(fileName);
+      return connection;
     },
   };
 }
