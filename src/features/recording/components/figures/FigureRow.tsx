@@ -38,7 +38,11 @@ export function FigureRow({ figures, units }: FigureRowProps): ReactNode {
         value={formatSpeedValue(figures.averageSpeedMps, units)}
         className="min-w-[20%] pr-2"
       />
-      <MemoizedFigure label="kcal" value={formatNumber(figures.caloriesKcal)} />
+      <MemoizedFigure
+        label="kcal"
+        value={formatNumber(figures.caloriesKcal)}
+        className="grow items-end"
+      />
     </View>
   );
 }
