@@ -1,5 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
 
+/** A finger that lifts while moving starts a fling, and Chromium uses the next tap to end it. */
+const RELEASE_DELAY_S = 0.2;
+
 interface Point {
   x: number;
   y: number;
@@ -31,7 +34,11 @@ export async function moveFingers(
       })),
     });
   }
-  await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+    timestamp: Date.now() / 1000 + RELEASE_DELAY_S,
+  });
   await session.detach();
 }
 
