@@ -1,5 +1,5 @@
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
-import { clamp } from "@/lib/clamp";
+import { clampValue } from "@/lib/clampValue";
 
 export const MIN_VISIBLE_DURATION_MS = 30_000;
 
@@ -8,7 +8,7 @@ export function getDuration({ startT, endT }: TimeSpan): number {
 }
 
 export function getTimeAtFraction(span: TimeSpan, fraction: number): number {
-  return Math.round(span.startT + clamp(fraction, 0, 1) * getDuration(span));
+  return Math.round(span.startT + clampValue(fraction, 0, 1) * getDuration(span));
 }
 
 export function isTimeVisible({ startT, endT }: TimeSpan, t: number): boolean {
@@ -18,7 +18,11 @@ export function isTimeVisible({ startT, endT }: TimeSpan, t: number): boolean {
 /** Returns the span of `durationMs` nearest to `startT` that lies inside `domain`. */
 export function fitSpan(startT: number, durationMs: number, domain: TimeSpan): TimeSpan {
   const fittedDurationMs = Math.min(Math.round(durationMs), getDuration(domain));
-  const fittedStartT = clamp(Math.round(startT), domain.startT, domain.endT - fittedDurationMs);
+  const fittedStartT = clampValue(
+    Math.round(startT),
+    domain.startT,
+    domain.endT - fittedDurationMs,
+  );
   return { startT: fittedStartT, endT: fittedStartT + fittedDurationMs };
 }
 

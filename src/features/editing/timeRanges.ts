@@ -1,5 +1,5 @@
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
-import { clamp } from "@/lib/clamp";
+import { clampValue } from "@/lib/clampValue";
 
 import { MIN_SPAN_MS } from "./edits/climbEdits";
 
@@ -16,7 +16,7 @@ export interface AdjustableSpan {
 
 /** Moves `t` by `deltaMs`, rounded to whole seconds, and keeps it within `range`. */
 export function shiftTime(t: number, deltaMs: number, range: TimeSpan): number {
-  return clamp(t + Math.round(deltaMs / 1000) * 1000, range.startT, range.endT);
+  return clampValue(t + Math.round(deltaMs / 1000) * 1000, range.startT, range.endT);
 }
 
 /** Narrows the range of `edge` so that it can't make the span shorter than `MIN_SPAN_MS`. */

@@ -4,7 +4,7 @@ import {
   type Coordinates,
 } from "@/features/tracking/geography";
 import type { SampleView } from "@/features/tracking/timeline/sampleView";
-import { clamp } from "@/lib/clamp";
+import { clampValue } from "@/lib/clampValue";
 
 const MAX_WINDOW_COUNT = 600;
 const FIXES_PER_WINDOW = 5;
@@ -39,7 +39,7 @@ function listEvenlySpacedFixes({ sampleCount, getSample }: SampleView, maxCount:
       continue;
     }
     const originLon = fixes[0]?.lon ?? lon;
-    const radiusM = clamp(gpsAccM ?? 0, MIN_CLUSTER_RADIUS_M, MAX_CLUSTER_RADIUS_M);
+    const radiusM = clampValue(gpsAccM ?? 0, MIN_CLUSTER_RADIUS_M, MAX_CLUSTER_RADIUS_M);
     fixes.push({ t, lat, lon: originLon + wrapLongitude(lon - originLon), radiusM });
     index += stride - (index % stride);
   }

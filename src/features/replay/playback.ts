@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
-import { clamp } from "@/lib/clamp";
+import { clampValue } from "@/lib/clampValue";
 
 export const PLAYBACK_RATES = [1, 10, 60] as const;
 type PlaybackRate = (typeof PLAYBACK_RATES)[number];
@@ -47,7 +47,7 @@ export function createPlaybackStore({ endT, logEntries }: ClimbTimeline): StoreA
     isScrubbing: false,
     play: () => set(({ t }) => ({ isPlaying: true, t: t < endT ? t : 0 })),
     pause: () => set({ isPlaying: false }),
-    seekTo: (t) => set({ t: clamp(Math.round(t), 0, endT) }),
+    seekTo: (t) => set({ t: clampValue(Math.round(t), 0, endT) }),
     advanceTime: (elapsedMs) => {
       const { t, rate, isPlaying, isScrubbing } = get();
       if (!isPlaying || isScrubbing) return;

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Marker, Polyline, type LatLng, type Region } from "react-native-maps";
 
 import { wrapLongitude, type Coordinates } from "@/features/tracking/geography";
-import { clamp } from "@/lib/clamp";
+import { clampValue } from "@/lib/clampValue";
 import { colors } from "@/lib/theme";
 
 import type { Track, TrackMapProps } from "./trackMap";
@@ -72,7 +72,7 @@ function toLatLng({ lat, lon }: Coordinates): LatLng {
 
 function calculateRegion({ centre, latSpanDeg, lonSpanDeg }: Track): Region {
   const padSpan = (spanDeg: number): number =>
-    clamp(spanDeg * REGION_PADDING_FACTOR, MIN_REGION_SPAN_DEG, MAX_REGION_SPAN_DEG);
+    clampValue(spanDeg * REGION_PADDING_FACTOR, MIN_REGION_SPAN_DEG, MAX_REGION_SPAN_DEG);
   return {
     ...toLatLng(centre),
     latitudeDelta: padSpan(latSpanDeg),

@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ClimbTimeline } from "@/features/tracking/timeline/climbTimeline";
-import { clamp } from "@/lib/clamp";
+import { clampValue } from "@/lib/clampValue";
 import type { UnitSystem } from "@/lib/units";
 
 import type { Rectangle } from "../chartLayout";
@@ -40,7 +40,7 @@ export function ChartTouchArea({
 
   function stepCursor(direction: 1 | -1): void {
     const stepMs = Math.round(getDuration(zoom.visibleSpan) * CURSOR_STEP_FRACTION);
-    onSelectTime?.(clamp(t + direction * stepMs, zoom.domain.startT, zoom.domain.endT));
+    onSelectTime?.(clampValue(t + direction * stepMs, zoom.domain.startT, zoom.domain.endT));
   }
 
   const actions = [

@@ -2,7 +2,7 @@ import { calculateOverlap, type TimeSpan } from "@/features/tracking/figures/log
 import { roundToCentimetres } from "@/features/tracking/rounding";
 import { createSampleView, getRecordedEndTime } from "@/features/tracking/timeline/sampleView";
 import type { Climb, ClimbRecord, Segment } from "@/features/tracking/types";
-import { clamp } from "@/lib/clamp";
+import { clampValue } from "@/lib/clampValue";
 
 /** The shortest trimmed climb, and the shortest segment that the editor creates. */
 export const MIN_SPAN_MS = 1000;
@@ -61,7 +61,7 @@ export function setSpanSlope(
 }
 
 function setDriftCorrection(record: ClimbRecord, correctionM: number): ClimbRecord {
-  const driftCorrectionM = clamp(correctionM, -MAX_DRIFT_CORRECTION_M, MAX_DRIFT_CORRECTION_M);
+  const driftCorrectionM = clampValue(correctionM, -MAX_DRIFT_CORRECTION_M, MAX_DRIFT_CORRECTION_M);
   return updateClimb(record, { driftCorrectionM });
 }
 

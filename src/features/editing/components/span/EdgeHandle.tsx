@@ -4,7 +4,7 @@ import { GestureDetector, usePanGesture } from "react-native-gesture-handler";
 
 import type { ChartLayout } from "@/features/chart/chartLayout";
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
-import { clamp } from "@/lib/clamp";
+import { clampValue } from "@/lib/clampValue";
 import { mergeClassNames } from "@/lib/classNames";
 
 import { EDGE_LABELS } from "../../editLabels";
@@ -41,7 +41,7 @@ export function EdgeHandle({
     const t = shiftTime(fromT, toTime(offsetX) - toTime(0), range);
     return {
       ...span,
-      [edge]: clamp(t, Math.ceil(visibleSpan.startT), Math.floor(visibleSpan.endT)),
+      [edge]: clampValue(t, Math.ceil(visibleSpan.startT), Math.floor(visibleSpan.endT)),
     };
   }
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import type { ChartLayout } from "@/features/chart/chartLayout";
 import type { TimeSpan } from "@/features/tracking/figures/logEntries";
-import { clamp } from "@/lib/clamp";
+import { clampValue } from "@/lib/clampValue";
 
 import { EdgeHandle } from "./EdgeHandle";
 import { SPAN_EDGES, type AdjustableSpan } from "../../timeRanges";
@@ -21,7 +21,7 @@ interface SpanHandlesProps extends AdjustableSpan {
 export function SpanHandles(props: SpanHandlesProps): ReactNode {
   const { span, ranges, layout } = props;
   const { plot, toX, visibleSpan } = layout;
-  const toPlotX = (t: number): number => clamp(toX(t) - plot.left, 0, plot.width);
+  const toPlotX = (t: number): number => clampValue(toX(t) - plot.left, 0, plot.width);
   const edges = SPAN_EDGES.filter(
     (edge) =>
       ranges[edge].startT < ranges[edge].endT &&
